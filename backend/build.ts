@@ -1,0 +1,14 @@
+import { build } from "esbuild";
+import manifest from "./package.json" with { type: "json" };
+
+await build({
+  entryPoints: ["src/main.ts"],
+  outdir: "dist",
+  bundle: true,
+  platform: "node",
+  format: "esm",
+  target: "node20",
+  sourcemap: true,
+  // The contracts are plain source, so they are compiled in.
+  external: Object.keys(manifest.dependencies).filter((name) => !name.startsWith("@waidkreis/")),
+});

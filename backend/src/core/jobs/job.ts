@@ -1,0 +1,17 @@
+import type { Executor } from "../../infrastructure/database";
+import { addJob } from "../../infrastructure/job-queue";
+import type { Context } from "../context";
+
+export interface Job<Payload = never> {
+  name: string;
+  /** A failure is logged and tried again later, so running twice must be harmless. */
+  run(context: Context, payload: Payload): Promise<void>;
+  maxAttempts?: number;
+  /** A crontab pattern, for a job that runs by the clock. */
+  schedule?: string;
+}
+
+/** Queues the job in the caller's transaction: it runs only if that commits, and cannot undo it. */
+export function enqueue<Payload>(tx: Executor, job: Job<Payload>, payload: Payload): Promise<void> {
+  return addJob(tx, job.name, payload, job.maxAttempts);
+}

@@ -1,0 +1,11 @@
+/** Mails are plain text, so that nothing a user typed can become markup. */
+export interface Mail {
+  to: string;
+  subject: string;
+  text: string;
+  headers?: Record<string, string>;
+}
+
+export interface Mailer {
+  send(mail: Mail): Promise<void>;
+}

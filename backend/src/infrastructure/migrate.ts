@@ -1,0 +1,13 @@
+import { migrate } from "drizzle-orm/node-postgres/migrator";
+import { MIGRATIONS_DIR } from "../paths";
+import { lock, type Database } from "./database";
+import { migrateJobQueue } from "./job-queue";
+
+/** Processes that start together take turns: the transaction only holds the lock. */
+export function migrateDatabase(db: Database): Promise<void> {
+  return db.transaction(async (tx) => {
+    await lock(tx, "migrations");
+    await migrate(db, { migrationsFolder: MIGRATIONS_DIR });
+    await migrateJobQueue(db);
+  });
+}

@@ -1,0 +1,5 @@
+import type { Refusals } from "./route";
+
+export const advertRoutes = {};
+
+export const advertRefusals = {} as const satisfies Refusals;

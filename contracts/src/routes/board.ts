@@ -1,0 +1,5 @@
+import type { Refusals } from "./route";
+
+export const boardRoutes = {};
+
+export const boardRefusals = {} as const satisfies Refusals;

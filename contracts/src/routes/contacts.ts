@@ -1,0 +1,5 @@
+import type { Refusals } from "./route";
+
+export const contactRoutes = {};
+
+export const contactRefusals = {} as const satisfies Refusals;

@@ -1,0 +1,5 @@
+import type { Refusals } from "./route";
+
+export const documentRoutes = {};
+
+export const documentRefusals = {} as const satisfies Refusals;

@@ -1,0 +1,5 @@
+import type { Refusals } from "./route";
+
+export const facilityRoutes = {};
+
+export const facilityRefusals = {} as const satisfies Refusals;

@@ -1,0 +1,5 @@
+import type { Refusals } from "./route";
+
+export const harvestRoutes = {};
+
+export const harvestRefusals = {} as const satisfies Refusals;

@@ -1,0 +1,5 @@
+import type { Refusals } from "./route";
+
+export const importRoutes = {};
+
+export const importRefusals = {} as const satisfies Refusals;

@@ -1,0 +1,5 @@
+import type { Refusals } from "./route";
+
+export const mediaRoutes = {};
+
+export const mediaRefusals = {} as const satisfies Refusals;

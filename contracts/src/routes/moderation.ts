@@ -1,0 +1,5 @@
+import type { Refusals } from "./route";
+
+export const moderationRoutes = {};
+
+export const moderationRefusals = {} as const satisfies Refusals;

@@ -1,0 +1,5 @@
+import type { Refusals } from "./route";
+
+export const newsRoutes = {};
+
+export const newsRefusals = {} as const satisfies Refusals;

@@ -1,0 +1,5 @@
+import type { Refusals } from "./route";
+
+export const reservationRoutes = {};
+
+export const reservationRefusals = {} as const satisfies Refusals;

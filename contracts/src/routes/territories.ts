@@ -1,0 +1,5 @@
+import type { Refusals } from "./route";
+
+export const territoryRoutes = {};
+
+export const territoryRefusals = {} as const satisfies Refusals;
