@@ -1,5 +1,15 @@
-import type { Refusals } from "./route";
+import { contact, contactChanges, newContact } from "../schemas/contacts";
+import { collection, type Refusals } from "./route";
 
-export const contactRoutes = {};
+export const contactRoutes = {
+  ...collection({
+    path: "/contacts",
+    read: "member",
+    write: "admin",
+    record: contact,
+    create: newContact,
+    update: contactChanges,
+  }),
+};
 
 export const contactRefusals = {} as const satisfies Refusals;

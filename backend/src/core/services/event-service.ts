@@ -1,0 +1,57 @@
+import { endsAfterStart, widenToDays, type EventTime } from "@waidkreis/contracts/rules/event-days";
+import { iso, type Span } from "@waidkreis/contracts/rules/time";
+import type { EventChanges, GroupEvent, NewEvent, NewReply } from "@waidkreis/contracts/schemas/events";
+import { eventRecords, findEventFor, saveReply } from "../../infrastructure/repositories/event-repository";
+import type { Actor, Context } from "../context";
+import { found, invalid } from "../refusal";
+import { createOnce } from "./create-once";
+
+function checkedSpan(time: EventTime, timeZone: string): Span {
+  if (!endsAfterStart(time)) throw invalid({ end: "endBeforeStart" });
+  return time.allDay ? widenToDays(time, timeZone) : { start: iso(time.start), end: iso(time.end) };
+}
+
+export function createEvent(context: Context, actor: Actor, fields: NewEvent): Promise<GroupEvent> {
+  const span = checkedSpan(fields, actor.timeZone);
+  return createOnce(context, actor, {
+    kind: "event",
+    id: fields.id,
+    find: (tx, id) => findEventFor(tx, actor, id),
+    async create(tx, id) {
+      await eventRecords.insert(tx, { ...fields, ...span, id, groupId: actor.groupId, updatedAt: iso(context.now()) });
+      return found(await findEventFor(tx, actor, id));
+    },
+  });
+}
+
+export function changeEvent(context: Context, actor: Actor, id: string, changes: EventChanges): Promise<GroupEvent> {
+  return context.db.transaction(async (tx) => {
+    const before = found(await eventRecords.lock(tx, actor.groupId, id));
+    const retimed = changes.start ?? changes.end ?? changes.allDay;
+    await eventRecords.update(tx, actor.groupId, id, {
+      ...changes,
+      ...(retimed && checkedSpan({ ...before, ...changes }, actor.timeZone)),
+      revision: before.revision + 1,
+      updatedAt: iso(context.now()),
+    });
+    return found(await findEventFor(tx, actor, id));
+  });
+}
+
+export function deleteEvent(context: Context, actor: Actor, id: string): Promise<void> {
+  return context.db.transaction(async (tx) => {
+    found(await eventRecords.lock(tx, actor.groupId, id));
+    await eventRecords.remove(tx, actor.groupId, id);
+  });
+}
+
+export async function replyToEvent(
+  { db }: Context,
+  actor: Actor,
+  id: string,
+  { answer, guests }: NewReply,
+): Promise<GroupEvent> {
+  found(await eventRecords.find(db, actor.groupId, id));
+  await saveReply(db, id, actor.id, { answer, guests: answer === "no" ? 0 : (guests ?? 0) });
+  return found(await findEventFor(db, actor, id));
+}
