@@ -1,5 +1,16 @@
-import type { Refusals } from "./route";
+import { newTerritory, territory, territoryChanges } from "../schemas/territories";
+import { collection, type Refusals } from "./route";
 
-export const territoryRoutes = {};
+export const territoryRoutes = {
+  ...collection({
+    path: "/territories",
+    read: "member",
+    write: "admin",
+    record: territory,
+    create: newTerritory,
+    update: territoryChanges,
+    outdates: ["feed", "advert-reviews", "harvest"],
+  }),
+};
 
 export const territoryRefusals = {} as const satisfies Refusals;
