@@ -1,5 +1,48 @@
-import type { Refusals } from "./route";
+import { done, listOf, pageQuery } from "../schemas/common";
+import {
+  deviceToken,
+  notice,
+  readNotices,
+  stopToken,
+  topicChoice,
+  unreadNotices,
+  unreadQuery,
+} from "../schemas/notices";
+import { route, type Refusals } from "./route";
 
-export const noticeRoutes = {};
+const mailStop = { path: "/push/mail-stop", access: "public", query: stopToken } as const;
 
-export const noticeRefusals = {} as const satisfies Refusals;
+export const noticeRoutes = {
+  list: route({ method: "GET", path: "/notices", access: "member", query: pageQuery, response: listOf(notice) }),
+  /** Given the current stamp, it waits for a change. Pending members call it too, to hear of their approval. */
+  unread: route({
+    method: "GET",
+    path: "/notices/unread",
+    access: "account",
+    query: unreadQuery,
+    response: unreadNotices,
+  }),
+  markRead: route({ method: "POST", path: "/notices/read", access: "member", body: readNotices, response: done }),
+  setTopics: route({
+    method: "PUT",
+    path: "/push/topics",
+    access: "account",
+    body: topicChoice,
+    response: topicChoice,
+    outdates: ["me"],
+  }),
+  registerDevice: route({
+    method: "POST",
+    path: "/push/devices",
+    access: "account",
+    body: deviceToken,
+    response: done,
+  }),
+  /** Leads to the page that asks. It changes nothing, since mail scanners open links. */
+  openMailStop: route({ ...mailStop, method: "GET", serves: "text/html" }),
+  stopMails: route({ ...mailStop, method: "POST", response: done, outdates: ["me"] }),
+};
+
+export const noticeRefusals = {
+  stopLinkUnknown: [404, "This link is incomplete, or its account no longer exists."],
+} as const satisfies Refusals;

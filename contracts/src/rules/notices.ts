@@ -1,0 +1,8 @@
+import type { PushTopic } from "../schemas/account";
+import type { PushKind } from "../schemas/notices";
+
+/** How long the server holds a request for unread notices. Proxies commonly cut a silent one after 30 seconds. */
+export const NOTICE_WAIT_SECONDS = 25;
+export const NOTICE_KEEP_DAYS = 90;
+
+export const TOPIC_OF: Record<PushKind, PushTopic> = { news: "news", document: "documents", venison: "venison" };
