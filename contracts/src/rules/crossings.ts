@@ -1,11 +1,15 @@
 import type { Point } from "../schemas/common";
 
-export type Edge = readonly [from: Point, to: Point];
+type Edge = readonly [from: Point, to: Point];
 
-interface SweptEdge {
+interface RingEdge {
   edge: Edge;
   ring: Point[];
+  /** Of the point in the ring at which the edge starts. */
   index: number;
+}
+
+interface SweptEdge extends RingEdge {
   west: number;
   east: number;
   south: number;
@@ -46,19 +50,19 @@ function swept(ring: Point[]): SweptEdge[] {
 }
 
 /**
- * Edges that cross another, until `enough` are found. The rings must hold no repeated points.
+ * Pairs of edges that cross, until `enough` are found. The rings must hold no repeated points.
  * Sweeping from west to east compares only edges that lie side by side, not all 50 million pairs of a large boundary.
  */
-export function crossingEdges(rings: Point[][], enough: number): Edge[] {
+export function crossings(rings: Point[][], enough: number): [RingEdge, RingEdge][] {
   const edges = rings.flatMap(swept).sort((one, other) => one.west - other.west);
-  const crossing = new Set<Edge>();
+  const pairs: [RingEdge, RingEdge][] = [];
   for (const [position, one] of edges.entries()) {
     for (let next = position + 1; ; next++) {
       const other = edges[next];
       if (!other || other.west > one.east) break;
       if (other.south > one.north || other.north < one.south || !cross(one, other)) continue;
-      if (crossing.add(one.edge).add(other.edge).size >= enough) return [...crossing];
+      if (pairs.push([one, other]) >= enough) return pairs;
     }
   }
-  return [...crossing];
+  return pairs;
 }

@@ -1,6 +1,6 @@
 import { getAreaOfPolygon } from "geolib";
 import type { Point } from "../schemas/common";
-import { crossingEdges, edgesOf } from "./crossings";
+import { crossings, edgesOf } from "./crossings";
 import { LIMITS } from "./limits";
 
 /** A boundary with the enclaves cut out of it. Rings are open: the last point is not the first again. */
@@ -109,7 +109,7 @@ export function shapeProblem(drawn: Shape): ShapeProblem | null {
   const rings = [shape.polygon, ...shape.holes];
   if (rings.some((ring) => ring.length < 3)) return "tooFewPoints";
   if (rings.flat().length > LIMITS.territoryPoints) return `tooManyPoints:${LIMITS.territoryPoints}`;
-  if (crossingEdges(rings, 1).length > 0) return "edgesCross";
+  if (crossings(rings, 1).length > 0) return "edgesCross";
   if (rings.some((ring) => Math.abs(totalWeight(fanOf(ring))) < LEAST_SQUARE_DEGREES)) return "noArea";
   if (shape.holes.some((hole) => isStray(hole, shape))) return "strayHole";
   return hectaresOf(shape) * SQUARE_METRES_PER_HECTARE < 1 ? "noArea" : null;

@@ -1,6 +1,6 @@
 import fc from "fast-check";
 import { describe, expect, test } from "vitest";
-import { crossingEdges, edgesOf } from "../crossings";
+import { crossings, edgesOf } from "../crossings";
 import { centreOf, contains, hectaresOf, innerPoint, shapeProblem, territoryAt } from "../polygon";
 
 // A step of 1/1024 degree is exact in binary, so "on the line" really is.
@@ -51,7 +51,13 @@ describe("a boundary", () => {
       fc.property(fc.shuffledSubarray(onCircle, { minLength: 3 }), (points) => {
         const edges = edgesOf(points);
         const expected = edges.filter((one) => edges.some((other) => meet(one, other)));
-        expect(new Set(crossingEdges([points], Infinity))).toEqual(new Set(expected));
+        expect(
+          new Set(
+            crossings([points], Infinity)
+              .flat()
+              .map(({ edge }) => edge),
+          ),
+        ).toEqual(new Set(expected));
       }),
       { seed: 11 },
     );
