@@ -152,6 +152,27 @@ CREATE TABLE "territories" (
 	"updated_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "attachments" (
+	"owner_id" uuid NOT NULL,
+	"owner_kind" text NOT NULL,
+	"key" uuid NOT NULL,
+	CONSTRAINT "attachments_owner_id_key_pk" PRIMARY KEY("owner_id","key")
+);
+--> statement-breakpoint
+CREATE TABLE "media_files" (
+	"key" uuid PRIMARY KEY NOT NULL,
+	"uploader_id" uuid,
+	"group_id" uuid,
+	"kind" text NOT NULL,
+	"content_type" text NOT NULL,
+	"size_bytes" integer NOT NULL,
+	"thumbnail_bytes" integer NOT NULL,
+	"width" integer,
+	"height" integer,
+	"seconds" double precision,
+	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "mail_stop_tokens" (
 	"user_id" uuid NOT NULL,
 	"token" text NOT NULL,
@@ -213,6 +234,9 @@ ALTER TABLE "safety_checks" ADD CONSTRAINT "safety_checks_group_id_groups_id_fk"
 ALTER TABLE "safety_checks" ADD CONSTRAINT "safety_checks_facility_id_facilities_id_fk" FOREIGN KEY ("facility_id") REFERENCES "public"."facilities"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "safety_checks" ADD CONSTRAINT "safety_checks_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "territories" ADD CONSTRAINT "territories_group_id_groups_id_fk" FOREIGN KEY ("group_id") REFERENCES "public"."groups"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "attachments" ADD CONSTRAINT "attachments_key_media_files_key_fk" FOREIGN KEY ("key") REFERENCES "public"."media_files"("key") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "media_files" ADD CONSTRAINT "media_files_uploader_id_users_id_fk" FOREIGN KEY ("uploader_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "media_files" ADD CONSTRAINT "media_files_group_id_groups_id_fk" FOREIGN KEY ("group_id") REFERENCES "public"."groups"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "mail_stop_tokens" ADD CONSTRAINT "mail_stop_tokens_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "messages" ADD CONSTRAINT "messages_group_id_groups_id_fk" FOREIGN KEY ("group_id") REFERENCES "public"."groups"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notices" ADD CONSTRAINT "notices_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -236,6 +260,9 @@ CREATE INDEX "safety_checks_group_id_index" ON "safety_checks" USING btree ("gro
 CREATE INDEX "safety_checks_facility_id_index" ON "safety_checks" USING btree ("facility_id");--> statement-breakpoint
 CREATE INDEX "safety_checks_user_id_index" ON "safety_checks" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "territories_group_id_index" ON "territories" USING btree ("group_id");--> statement-breakpoint
+CREATE INDEX "attachments_key_index" ON "attachments" USING btree ("key");--> statement-breakpoint
+CREATE INDEX "media_files_group_id_index" ON "media_files" USING btree ("group_id");--> statement-breakpoint
+CREATE INDEX "media_files_uploader_id_index" ON "media_files" USING btree ("uploader_id");--> statement-breakpoint
 CREATE INDEX "messages_target_id_index" ON "messages" USING btree ("target_id");--> statement-breakpoint
 CREATE INDEX "messages_group_id_index" ON "messages" USING btree ("group_id");--> statement-breakpoint
 CREATE INDEX "notices_message_id_index" ON "notices" USING btree ("message_id");--> statement-breakpoint

@@ -1,0 +1,16 @@
+import type { FileOwner, MediaRow } from "../../infrastructure/schema/media";
+import type { Actor, Context } from "../context";
+
+type ReaderRule = (context: Context, reader: Actor, ownerId: string) => Promise<boolean>;
+
+/** The kinds of record whose readers are not simply the members of one group. */
+const OWN_RULES: Partial<Record<FileOwner["kind"], ReaderRule>> = {};
+
+export async function mayReadOwner(
+  context: Context,
+  reader: Actor,
+  owner: FileOwner,
+  file: MediaRow,
+): Promise<boolean> {
+  return OWN_RULES[owner.kind]?.(context, reader, owner.id) ?? file.groupId === reader.groupId;
+}
