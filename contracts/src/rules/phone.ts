@@ -5,17 +5,22 @@ export interface PhoneNumber {
   digits: string;
 }
 
-const NUMBER = /\(?\+?[ (]*\d[\d ()/.\u2010-\u2015\u2212-]*\d/g;
+// Remarks in brackets, and office hours: their digits are not dialled.
+const REMARK = /\([^()]*[a-z][^()]*\)|\b\d\d?([.:]\d\d)?( ?[-–] ?\d\d?([.:]\d\d)?)? ?(Uhr|h)\b/gi;
 // A slash follows an area code too, so it parts two numbers only where a whole one stands on either side.
 const SLASH_BETWEEN_NUMBERS = /((?:\d[ ()./-]*){9})\/ *(?=\(?[+0](?:[ ()./-]*\d){7})/g;
+const NUMBER = /\(?\+?[ (]*\d[\d ()/.\u2010-\u2015\u2212-]*\d/g;
 // The zero that is dialled only at home: in brackets after any country code, or bare after those of DE, AT and CH.
 const TRUNK_ZERO = /^(\(?(?:\+|00) ?(?:\d{1,3}(?=\)?[ -]*\(0\))|4[139]))[ ()/.-]*0/;
 
 /** The numbers in a phone field, which may hold words and more than one: "0171 / 123 45-67 oder 05841 2210". */
 export function phoneNumbersIn(typed: string): PhoneNumber[] {
-  const parted = typed.replace(/[^\S\r\n]/g, " ").replace(SLASH_BETWEEN_NUMBERS, "$1,");
+  const parted = typed
+    .replace(/[^\S\r\n]/g, " ")
+    .replace(REMARK, ",")
+    .replace(SLASH_BETWEEN_NUMBERS, "$1,");
   return (parted.match(NUMBER) ?? [])
     .map((match) => match.trim())
     .map((label) => ({ label, digits: label.replace(TRUNK_ZERO, "$1").replace(/[^\d+]/g, "") }))
-    .filter(({ label, digits }) => digits.length >= (label === parted.trim() ? 3 : 5));
+    .filter(({ digits }) => digits.length >= 3);
 }
