@@ -64,6 +64,29 @@ CREATE TABLE "wrong_invite_codes" (
 	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "advert_verdicts" (
+	"advert_id" uuid NOT NULL,
+	"group_id" uuid NOT NULL,
+	"approved" boolean NOT NULL,
+	CONSTRAINT "advert_verdicts_advert_id_group_id_pk" PRIMARY KEY("advert_id","group_id")
+);
+--> statement-breakpoint
+CREATE TABLE "adverts" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"advertiser_id" uuid NOT NULL,
+	"advertiser_name" text NOT NULL,
+	"title" text NOT NULL,
+	"body" text NOT NULL,
+	"image_key" uuid,
+	"lat" double precision NOT NULL,
+	"lng" double precision NOT NULL,
+	"start_date" date NOT NULL,
+	"end_date" date NOT NULL,
+	"submitted" boolean DEFAULT false NOT NULL,
+	"revision" integer DEFAULT 0 NOT NULL,
+	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "contacts" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"group_id" uuid NOT NULL,
@@ -220,6 +243,9 @@ ALTER TABLE "invitations" ADD CONSTRAINT "invitations_group_id_groups_id_fk" FOR
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "users" ADD CONSTRAINT "users_group_id_groups_id_fk" FOREIGN KEY ("group_id") REFERENCES "public"."groups"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "wrong_invite_codes" ADD CONSTRAINT "wrong_invite_codes_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "advert_verdicts" ADD CONSTRAINT "advert_verdicts_advert_id_adverts_id_fk" FOREIGN KEY ("advert_id") REFERENCES "public"."adverts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "advert_verdicts" ADD CONSTRAINT "advert_verdicts_group_id_groups_id_fk" FOREIGN KEY ("group_id") REFERENCES "public"."groups"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "adverts" ADD CONSTRAINT "adverts_advertiser_id_users_id_fk" FOREIGN KEY ("advertiser_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "contacts" ADD CONSTRAINT "contacts_group_id_groups_id_fk" FOREIGN KEY ("group_id") REFERENCES "public"."groups"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "calendar_feeds" ADD CONSTRAINT "calendar_feeds_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "calendar_feeds" ADD CONSTRAINT "calendar_feeds_group_id_groups_id_fk" FOREIGN KEY ("group_id") REFERENCES "public"."groups"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -249,6 +275,9 @@ CREATE INDEX "sign_in_links_email_index" ON "sign_in_links" USING btree ("email"
 CREATE INDEX "sign_in_links_network_hash_created_at_index" ON "sign_in_links" USING btree ("network_hash","created_at");--> statement-breakpoint
 CREATE INDEX "users_group_id_index" ON "users" USING btree ("group_id");--> statement-breakpoint
 CREATE INDEX "wrong_invite_codes_user_id_index" ON "wrong_invite_codes" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "advert_verdicts_group_id_index" ON "advert_verdicts" USING btree ("group_id");--> statement-breakpoint
+CREATE INDEX "adverts_advertiser_id_index" ON "adverts" USING btree ("advertiser_id");--> statement-breakpoint
+CREATE INDEX "adverts_end_date_lat_index" ON "adverts" USING btree ("end_date","lat");--> statement-breakpoint
 CREATE INDEX "contacts_group_id_index" ON "contacts" USING btree ("group_id");--> statement-breakpoint
 CREATE INDEX "event_replies_user_id_index" ON "event_replies" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "events_group_id_start_index" ON "events" USING btree ("group_id","start");--> statement-breakpoint
