@@ -87,6 +87,45 @@ CREATE TABLE "adverts" (
 	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "board_posts" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"group_id" uuid NOT NULL,
+	"author_id" uuid NOT NULL,
+	"kind" text NOT NULL,
+	"status" text NOT NULL,
+	"anonymous" boolean DEFAULT false NOT NULL,
+	"title" text DEFAULT '' NOT NULL,
+	"body" text DEFAULT '' NOT NULL,
+	"media_keys" uuid[] DEFAULT '{}' NOT NULL,
+	"video_id" uuid,
+	"species" text,
+	"sighted_at" timestamp (3) with time zone,
+	"in_territory" boolean,
+	"count" integer,
+	"lat" double precision,
+	"lng" double precision,
+	"cut" text DEFAULT '' NOT NULL,
+	"weight_kg" double precision,
+	"whole_carcass" boolean,
+	"price_per_kg" double precision,
+	"price" double precision,
+	"offer_or_request" text,
+	"contact_phone" text DEFAULT '' NOT NULL,
+	"contact_email" text DEFAULT '' NOT NULL,
+	"done" boolean DEFAULT false NOT NULL,
+	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "register_entries" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"group_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	"approved" boolean DEFAULT false NOT NULL,
+	"declined" boolean DEFAULT false NOT NULL,
+	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL,
+	CONSTRAINT "register_entries_one_per_member" UNIQUE("user_id","group_id")
+);
+--> statement-breakpoint
 CREATE TABLE "contacts" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"group_id" uuid NOT NULL,
@@ -196,6 +235,29 @@ CREATE TABLE "media_files" (
 	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "complaints" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"group_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	"post_id" uuid,
+	"advert_id" uuid,
+	"reason" text NOT NULL,
+	"note" text NOT NULL,
+	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "hidden_authors" (
+	"user_id" uuid NOT NULL,
+	"target_id" uuid NOT NULL,
+	CONSTRAINT "hidden_authors_user_id_target_id_pk" PRIMARY KEY("user_id","target_id")
+);
+--> statement-breakpoint
+CREATE TABLE "hidden_posts" (
+	"user_id" uuid NOT NULL,
+	"target_id" uuid NOT NULL,
+	CONSTRAINT "hidden_posts_user_id_target_id_pk" PRIMARY KEY("user_id","target_id")
+);
+--> statement-breakpoint
 CREATE TABLE "mail_stop_tokens" (
 	"user_id" uuid NOT NULL,
 	"token" text NOT NULL,
@@ -246,6 +308,10 @@ ALTER TABLE "wrong_invite_codes" ADD CONSTRAINT "wrong_invite_codes_user_id_user
 ALTER TABLE "advert_verdicts" ADD CONSTRAINT "advert_verdicts_advert_id_adverts_id_fk" FOREIGN KEY ("advert_id") REFERENCES "public"."adverts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "advert_verdicts" ADD CONSTRAINT "advert_verdicts_group_id_groups_id_fk" FOREIGN KEY ("group_id") REFERENCES "public"."groups"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "adverts" ADD CONSTRAINT "adverts_advertiser_id_users_id_fk" FOREIGN KEY ("advertiser_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "board_posts" ADD CONSTRAINT "board_posts_group_id_groups_id_fk" FOREIGN KEY ("group_id") REFERENCES "public"."groups"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "board_posts" ADD CONSTRAINT "board_posts_author_id_users_id_fk" FOREIGN KEY ("author_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "register_entries" ADD CONSTRAINT "register_entries_group_id_groups_id_fk" FOREIGN KEY ("group_id") REFERENCES "public"."groups"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "register_entries" ADD CONSTRAINT "register_entries_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "contacts" ADD CONSTRAINT "contacts_group_id_groups_id_fk" FOREIGN KEY ("group_id") REFERENCES "public"."groups"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "calendar_feeds" ADD CONSTRAINT "calendar_feeds_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "calendar_feeds" ADD CONSTRAINT "calendar_feeds_group_id_groups_id_fk" FOREIGN KEY ("group_id") REFERENCES "public"."groups"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -263,6 +329,14 @@ ALTER TABLE "territories" ADD CONSTRAINT "territories_group_id_groups_id_fk" FOR
 ALTER TABLE "attachments" ADD CONSTRAINT "attachments_key_media_files_key_fk" FOREIGN KEY ("key") REFERENCES "public"."media_files"("key") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "media_files" ADD CONSTRAINT "media_files_uploader_id_users_id_fk" FOREIGN KEY ("uploader_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "media_files" ADD CONSTRAINT "media_files_group_id_groups_id_fk" FOREIGN KEY ("group_id") REFERENCES "public"."groups"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "complaints" ADD CONSTRAINT "complaints_group_id_groups_id_fk" FOREIGN KEY ("group_id") REFERENCES "public"."groups"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "complaints" ADD CONSTRAINT "complaints_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "complaints" ADD CONSTRAINT "complaints_post_id_board_posts_id_fk" FOREIGN KEY ("post_id") REFERENCES "public"."board_posts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "complaints" ADD CONSTRAINT "complaints_advert_id_adverts_id_fk" FOREIGN KEY ("advert_id") REFERENCES "public"."adverts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "hidden_authors" ADD CONSTRAINT "hidden_authors_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "hidden_authors" ADD CONSTRAINT "hidden_authors_target_id_users_id_fk" FOREIGN KEY ("target_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "hidden_posts" ADD CONSTRAINT "hidden_posts_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "hidden_posts" ADD CONSTRAINT "hidden_posts_target_id_board_posts_id_fk" FOREIGN KEY ("target_id") REFERENCES "public"."board_posts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "mail_stop_tokens" ADD CONSTRAINT "mail_stop_tokens_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "messages" ADD CONSTRAINT "messages_group_id_groups_id_fk" FOREIGN KEY ("group_id") REFERENCES "public"."groups"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notices" ADD CONSTRAINT "notices_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -278,6 +352,11 @@ CREATE INDEX "wrong_invite_codes_user_id_index" ON "wrong_invite_codes" USING bt
 CREATE INDEX "advert_verdicts_group_id_index" ON "advert_verdicts" USING btree ("group_id");--> statement-breakpoint
 CREATE INDEX "adverts_advertiser_id_index" ON "adverts" USING btree ("advertiser_id");--> statement-breakpoint
 CREATE INDEX "adverts_end_date_lat_index" ON "adverts" USING btree ("end_date","lat");--> statement-breakpoint
+CREATE INDEX "board_posts_group_id_kind_created_at_id_index" ON "board_posts" USING btree ("group_id","kind","created_at","id");--> statement-breakpoint
+CREATE INDEX "board_posts_group_id_created_at_id_index" ON "board_posts" USING btree ("group_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "board_posts_group_id_sighted_at_index" ON "board_posts" USING btree ("group_id","sighted_at") WHERE "board_posts"."sighted_at" is not null;--> statement-breakpoint
+CREATE INDEX "board_posts_author_id_kind_index" ON "board_posts" USING btree ("author_id","kind");--> statement-breakpoint
+CREATE INDEX "register_entries_group_id_index" ON "register_entries" USING btree ("group_id");--> statement-breakpoint
 CREATE INDEX "contacts_group_id_index" ON "contacts" USING btree ("group_id");--> statement-breakpoint
 CREATE INDEX "event_replies_user_id_index" ON "event_replies" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "events_group_id_start_index" ON "events" USING btree ("group_id","start");--> statement-breakpoint
@@ -292,6 +371,12 @@ CREATE INDEX "territories_group_id_index" ON "territories" USING btree ("group_i
 CREATE INDEX "attachments_key_index" ON "attachments" USING btree ("key");--> statement-breakpoint
 CREATE INDEX "media_files_group_id_index" ON "media_files" USING btree ("group_id");--> statement-breakpoint
 CREATE INDEX "media_files_uploader_id_index" ON "media_files" USING btree ("uploader_id");--> statement-breakpoint
+CREATE INDEX "complaints_group_id_index" ON "complaints" USING btree ("group_id");--> statement-breakpoint
+CREATE INDEX "complaints_user_id_index" ON "complaints" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "complaints_post_id_index" ON "complaints" USING btree ("post_id");--> statement-breakpoint
+CREATE INDEX "complaints_advert_id_index" ON "complaints" USING btree ("advert_id");--> statement-breakpoint
+CREATE INDEX "hidden_authors_target_id_index" ON "hidden_authors" USING btree ("target_id");--> statement-breakpoint
+CREATE INDEX "hidden_posts_target_id_index" ON "hidden_posts" USING btree ("target_id");--> statement-breakpoint
 CREATE INDEX "messages_target_id_index" ON "messages" USING btree ("target_id");--> statement-breakpoint
 CREATE INDEX "messages_group_id_index" ON "messages" USING btree ("group_id");--> statement-breakpoint
 CREATE INDEX "notices_message_id_index" ON "notices" USING btree ("message_id");--> statement-breakpoint
