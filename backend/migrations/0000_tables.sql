@@ -136,6 +136,17 @@ CREATE TABLE "contacts" (
 	"note" text NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "documents" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"group_id" uuid NOT NULL,
+	"folder" text NOT NULL,
+	"title" text NOT NULL,
+	"file_key" uuid NOT NULL,
+	"content_type" text NOT NULL,
+	"size_bytes" integer NOT NULL,
+	"uploaded_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "calendar_feeds" (
 	"user_id" uuid NOT NULL,
 	"group_id" uuid NOT NULL,
@@ -313,6 +324,7 @@ ALTER TABLE "board_posts" ADD CONSTRAINT "board_posts_author_id_users_id_fk" FOR
 ALTER TABLE "register_entries" ADD CONSTRAINT "register_entries_group_id_groups_id_fk" FOREIGN KEY ("group_id") REFERENCES "public"."groups"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "register_entries" ADD CONSTRAINT "register_entries_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "contacts" ADD CONSTRAINT "contacts_group_id_groups_id_fk" FOREIGN KEY ("group_id") REFERENCES "public"."groups"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "documents" ADD CONSTRAINT "documents_group_id_groups_id_fk" FOREIGN KEY ("group_id") REFERENCES "public"."groups"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "calendar_feeds" ADD CONSTRAINT "calendar_feeds_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "calendar_feeds" ADD CONSTRAINT "calendar_feeds_group_id_groups_id_fk" FOREIGN KEY ("group_id") REFERENCES "public"."groups"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "event_replies" ADD CONSTRAINT "event_replies_event_id_events_id_fk" FOREIGN KEY ("event_id") REFERENCES "public"."events"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -358,6 +370,7 @@ CREATE INDEX "board_posts_group_id_sighted_at_index" ON "board_posts" USING btre
 CREATE INDEX "board_posts_author_id_kind_index" ON "board_posts" USING btree ("author_id","kind");--> statement-breakpoint
 CREATE INDEX "register_entries_group_id_index" ON "register_entries" USING btree ("group_id");--> statement-breakpoint
 CREATE INDEX "contacts_group_id_index" ON "contacts" USING btree ("group_id");--> statement-breakpoint
+CREATE INDEX "documents_group_id_uploaded_at_index" ON "documents" USING btree ("group_id","uploaded_at");--> statement-breakpoint
 CREATE INDEX "event_replies_user_id_index" ON "event_replies" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "events_group_id_start_index" ON "events" USING btree ("group_id","start");--> statement-breakpoint
 CREATE INDEX "defects_group_id_index" ON "defects" USING btree ("group_id");--> statement-breakpoint

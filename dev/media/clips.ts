@@ -59,7 +59,7 @@ export async function stillClip(seconds: number, options: StillOptions = {}): Pr
 
   const output = new Output({ format: new Mp4OutputFormat({ fastStart: "in-memory" }), target: new BufferTarget() });
   const frames = new EncodedVideoPacketSource("avc");
-  output.addVideoTrack(frames, { rotation });
+  output.addVideoTrack(frames, { rotation, name: tags.artist });
   output.setMetadataTags(tags);
   await output.start();
   const data = Buffer.concat([frame.data, fillerUnit(padding)]);

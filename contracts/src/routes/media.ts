@@ -25,6 +25,7 @@ export const mediaRefusals = {
   mediaWrongKind: [400, "This record takes only these kinds of file: {kinds}."],
   mediaDamaged: [400, "The file is damaged or incomplete."],
   tooManyPixels: [413, `A picture may have at most ${LIMITS.imagePixels / 1e6} megapixels.`],
+  videoCodecRefused: [415, "Phones cannot play this video's codec. Save it as MP4 with H.264 and AAC."],
   videoTooLong: [413, "The video may last at most {seconds} seconds."],
   storageFull: [413, "The storage limit of {megabytes} MB is reached."],
   rangeOutsideFile: [416, "The range lies outside the file."],

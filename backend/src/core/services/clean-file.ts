@@ -38,10 +38,8 @@ export async function cleanFile(file: ReceivedFile, poster?: ReceivedFile): Prom
 
   const { seconds } = await inspectVideo(path).catch(blameFile);
   checkAccepted({ kind, seconds }, ANY_FILES);
-  await copyVideo(path, paths.full).catch(blameFile);
+  if (!(await copyVideo(path, paths.full).catch(blameFile))) throw new Refusal("videoCodecRefused");
   const video = await inspectVideo(paths.full).catch(blameFile);
-  // The index of a cut-off video still promises the whole length.
-  if (video.seconds < seconds - 1) throw new Refusal("mediaDamaged");
   const still = poster ? (await readPicture(poster)).bytes : await blankPoster();
   await writeFile(paths.thumbnail, await thumbnailOf(still));
   return { ...video, kind, paths };

@@ -3,6 +3,8 @@ import {
   FilePathSource,
   FilePathTarget,
   Input,
+  Logging,
+  LogLevel,
   MP4,
   Mp4OutputFormat,
   Output,
@@ -10,6 +12,9 @@ import {
   WEBM,
   WebMOutputFormat,
 } from "mediabunny";
+
+// Its remarks on odd files would break up the structured log.
+Logging.level = LogLevel.Silent;
 
 async function reading<Result>(path: string, work: (input: Input) => Promise<Result>): Promise<Result> {
   const input = new Input({ source: new FilePathSource(path), formats: [MP4, QTFF, WEBM] });
@@ -26,11 +31,14 @@ export function inspectVideo(
   return reading(path, async (input) => {
     const track = await input.getPrimaryVideoTrack();
     if (!track) throw new Error("The file has no video track.");
+    const seconds = await input.computeDuration();
+    // The header of a cut-off video still promises the whole length.
+    if (seconds + 1 < ((await input.getDurationFromMetadata()) ?? 0)) throw new Error("The video ends early.");
     return {
       contentType: (await input.getFormat()).mimeType,
       width: await track.getDisplayWidth(),
       height: await track.getDisplayHeight(),
-      seconds: await input.computeDuration(),
+      seconds,
     };
   });
 }
@@ -38,20 +46,24 @@ export function inspectVideo(
 /**
  * Copies picture, sound and rotation into a new container, packet by packet and without decoding.
  * Tags stay behind, and so do the data tracks in which cameras log their position.
+ * Returns false if picture or sound is in a codec that the container cannot carry.
  */
-export function copyVideo(from: string, to: string): Promise<void> {
+export function copyVideo(from: string, to: string): Promise<boolean> {
   return reading(from, async (input) => {
     // An index at the front would mean holding every packet in memory. Players fetch it from the end by range.
     const format =
       (await input.getFormat()) === WEBM ? new WebMOutputFormat() : new Mp4OutputFormat({ fastStart: false });
+    const output = new Output({ format, target: new FilePathTarget(to) });
     const conversion = await Conversion.init({
       input,
-      output: new Output({ format, target: new FilePathTarget(to) }),
+      output,
       tracks: "primary",
       copy: { mode: "forced", shiftTolerance: Infinity },
       tags: {},
-      showWarnings: false,
     });
+    if (conversion.discardedTracks.length > 0) return false;
+    for (const { metadata } of output.tracks) metadata.name = undefined;
     await conversion.execute();
+    return true;
   });
 }
