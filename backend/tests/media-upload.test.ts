@@ -128,7 +128,7 @@ describe("refusals", () => {
     [
       "a video in an unknown codec",
       "415 videoCodecRefused",
-      () => Buffer.from(clip.video.toString("latin1").replace("mp4a", "samr"), "latin1"),
+      () => Buffer.from(clip.video.toString("latin1").replaceAll("avc1", "mp4v"), "latin1"),
     ],
     ["a video of 301 s", "413 videoTooLong", () => stillClip(301)],
   ])("%s gets %s and leaves no file", async (_, refusal, make) => {

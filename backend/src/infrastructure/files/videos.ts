@@ -54,16 +54,21 @@ export function copyVideo(from: string, to: string): Promise<boolean> {
     const format =
       (await input.getFormat()) === WEBM ? new WebMOutputFormat() : new Mp4OutputFormat({ fastStart: false });
     const output = new Output({ format, target: new FilePathTarget(to) });
-    const conversion = await Conversion.init({
-      input,
-      output,
-      tracks: "primary",
-      copy: { mode: "forced", shiftTolerance: Infinity },
-      tags: {},
-    });
-    if (conversion.discardedTracks.length > 0) return false;
-    for (const { metadata } of output.tracks) metadata.name = undefined;
-    await conversion.execute();
-    return true;
+    try {
+      const conversion = await Conversion.init({
+        input,
+        output,
+        tracks: "primary",
+        copy: { mode: "forced", shiftTolerance: Infinity },
+        tags: {},
+      });
+      if (conversion.discardedTracks.length > 0) return false;
+      for (const { metadata } of output.tracks) metadata.name = undefined;
+      await conversion.execute();
+      return true;
+    } finally {
+      // This closes the file.
+      if (output.state !== "finalized") await output.cancel();
+    }
   });
 }
