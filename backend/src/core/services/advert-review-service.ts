@@ -8,6 +8,7 @@ import {
   lockAdvert,
   saveVerdict,
 } from "../../infrastructure/repositories/advert-repository";
+import { removeComplaintsAbout } from "../../infrastructure/repositories/complaint-repository";
 import { groupCentre } from "../../infrastructure/repositories/territory-repository";
 import type { Actor, Context } from "../context";
 import { advertResponse } from "../factories/advert-factory";
@@ -66,6 +67,7 @@ export function reviewAdvert(
     const { revision } = await read();
     if (verdict.approved && (verdict.revision ?? revision) !== revision) throw new Refusal("advertChanged");
     await saveVerdict(tx, { advertId: id, groupId: actor.groupId, approved: verdict.approved });
+    if (!verdict.approved) await removeComplaintsAbout(tx, actor.groupId, id);
     return read();
   });
 }
