@@ -177,6 +177,53 @@ CREATE TABLE "events" (
 	"updated_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "harvest_reports" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"group_id" uuid NOT NULL,
+	"season_year" integer NOT NULL,
+	"species" text NOT NULL,
+	"age_class" text NOT NULL,
+	"user_id" uuid,
+	"sex" text NOT NULL,
+	"category" text NOT NULL,
+	"at" timestamp (3) with time zone NOT NULL,
+	"lat" double precision,
+	"lng" double precision,
+	"remark" text NOT NULL,
+	"count" integer NOT NULL,
+	"territory_id" uuid,
+	"territory_name" text,
+	"shooter_name" text NOT NULL,
+	"weight_kg" double precision,
+	"tag_number" text NOT NULL,
+	"road_kill" boolean NOT NULL,
+	"status" text NOT NULL,
+	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "harvest_revisions" (
+	"id" integer PRIMARY KEY GENERATED ALWAYS AS IDENTITY (sequence name "harvest_revisions_id_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 2147483647 START WITH 1 CACHE 1),
+	"group_id" uuid NOT NULL,
+	"report_id" uuid NOT NULL,
+	"user_id" uuid,
+	"action" text NOT NULL,
+	"before" jsonb NOT NULL,
+	"after" jsonb NOT NULL,
+	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "harvest_tallies" (
+	"group_id" uuid NOT NULL,
+	"season_year" integer NOT NULL,
+	"species" text NOT NULL,
+	"age_class" text NOT NULL,
+	"target" integer,
+	"shot" integer DEFAULT 0 NOT NULL,
+	"fallen" integer DEFAULT 0 NOT NULL,
+	"wolf_kill" integer DEFAULT 0 NOT NULL,
+	CONSTRAINT "harvest_tallies_group_id_season_year_species_age_class_pk" PRIMARY KEY("group_id","season_year","species","age_class")
+);
+--> statement-breakpoint
 CREATE TABLE "defects" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"group_id" uuid NOT NULL,
@@ -330,6 +377,12 @@ ALTER TABLE "calendar_feeds" ADD CONSTRAINT "calendar_feeds_group_id_groups_id_f
 ALTER TABLE "event_replies" ADD CONSTRAINT "event_replies_event_id_events_id_fk" FOREIGN KEY ("event_id") REFERENCES "public"."events"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "event_replies" ADD CONSTRAINT "event_replies_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "events" ADD CONSTRAINT "events_group_id_groups_id_fk" FOREIGN KEY ("group_id") REFERENCES "public"."groups"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "harvest_reports" ADD CONSTRAINT "harvest_reports_group_id_groups_id_fk" FOREIGN KEY ("group_id") REFERENCES "public"."groups"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "harvest_reports" ADD CONSTRAINT "harvest_reports_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "harvest_revisions" ADD CONSTRAINT "harvest_revisions_group_id_groups_id_fk" FOREIGN KEY ("group_id") REFERENCES "public"."groups"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "harvest_revisions" ADD CONSTRAINT "harvest_revisions_report_id_harvest_reports_id_fk" FOREIGN KEY ("report_id") REFERENCES "public"."harvest_reports"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "harvest_revisions" ADD CONSTRAINT "harvest_revisions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "harvest_tallies" ADD CONSTRAINT "harvest_tallies_group_id_groups_id_fk" FOREIGN KEY ("group_id") REFERENCES "public"."groups"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "defects" ADD CONSTRAINT "defects_group_id_groups_id_fk" FOREIGN KEY ("group_id") REFERENCES "public"."groups"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "defects" ADD CONSTRAINT "defects_facility_id_facilities_id_fk" FOREIGN KEY ("facility_id") REFERENCES "public"."facilities"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "defects" ADD CONSTRAINT "defects_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
@@ -373,6 +426,12 @@ CREATE INDEX "contacts_group_id_index" ON "contacts" USING btree ("group_id");--
 CREATE INDEX "documents_group_id_uploaded_at_index" ON "documents" USING btree ("group_id","uploaded_at");--> statement-breakpoint
 CREATE INDEX "event_replies_user_id_index" ON "event_replies" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "events_group_id_start_index" ON "events" USING btree ("group_id","start");--> statement-breakpoint
+CREATE INDEX "harvest_reports_group_id_status_at_id_index" ON "harvest_reports" USING btree ("group_id","status","at","id");--> statement-breakpoint
+CREATE INDEX "harvest_reports_group_id_season_year_at_id_index" ON "harvest_reports" USING btree ("group_id","season_year","at","id");--> statement-breakpoint
+CREATE INDEX "harvest_reports_user_id_at_id_index" ON "harvest_reports" USING btree ("user_id","at","id");--> statement-breakpoint
+CREATE INDEX "harvest_revisions_report_id_index" ON "harvest_revisions" USING btree ("report_id");--> statement-breakpoint
+CREATE INDEX "harvest_revisions_group_id_index" ON "harvest_revisions" USING btree ("group_id");--> statement-breakpoint
+CREATE INDEX "harvest_revisions_user_id_index" ON "harvest_revisions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "defects_group_id_index" ON "defects" USING btree ("group_id");--> statement-breakpoint
 CREATE INDEX "defects_facility_id_index" ON "defects" USING btree ("facility_id");--> statement-breakpoint
 CREATE INDEX "defects_user_id_index" ON "defects" USING btree ("user_id");--> statement-breakpoint

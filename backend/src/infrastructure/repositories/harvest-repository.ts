@@ -1,0 +1,164 @@
+import type { HarvestCategory, HarvestRevision, HarvestStatistics } from "@waidkreis/contracts/schemas/harvest";
+import { and, desc, eq, getTableColumns, sql, type Placeholder, type SQL } from "drizzle-orm";
+import { prepared, type Executor } from "../database";
+import { users } from "../schema/accounts";
+import { harvestReports as reports, harvestRevisions, type HarvestReportRow } from "../schema/harvest";
+import { territories } from "../schema/map";
+import { groupRecords } from "./group-records";
+import { readCursor, type Position } from "./paging";
+
+export type NamedReport = HarvestReportRow & { userName: string | null };
+
+const CRITERIA = ["groupId", "id", "seasonYear", "status", "userId", "species", "category", "territoryId"] as const;
+type Criterion = (typeof CRITERIA)[number];
+type Criteria = Partial<Pick<HarvestReportRow, Criterion>> & { groupId: string };
+type Search = (db: Executor) => { execute(values: Record<string, unknown>): Promise<NamedReport[]> };
+
+const value = sql.placeholder;
+const columns = getTableColumns(reports);
+const itsTerritory = and(eq(territories.id, reports.territoryId), eq(territories.groupId, reports.groupId));
+const territoryName = sql<string | null>`coalesce(${territories.name}, ${reports.territoryName})`;
+
+export const reportRecords = groupRecords(reports);
+
+// One statement for each mix of criteria in use, so that each is planned on the index that fits it.
+const searches = new Map<string, Search>();
+
+function searchBy(used: Criterion[]): Search {
+  const name = `harvest_search_${used.map((criterion) => CRITERIA.indexOf(criterion)).join("")}`;
+  const search =
+    searches.get(name) ??
+    prepared((db) =>
+      db
+        .select({ ...columns, territoryName, userName: users.displayName })
+        .from(reports)
+        .leftJoin(users, eq(users.id, reports.userId))
+        .leftJoin(territories, itsTerritory)
+        .where(
+          and(
+            ...used.map((criterion) => eq(reports[criterion], value(criterion))),
+            sql`(${reports.at}, ${reports.id}) < (${value("belowAt")}, ${value("belowId")})`,
+          ),
+        )
+        .orderBy(desc(reports.at), desc(reports.id))
+        .limit(value("limit"))
+        .prepare(name),
+    );
+  searches.set(name, search);
+  return search;
+}
+
+/** Newest first. Without a limit it is all of them. */
+export function searchReports(
+  db: Executor,
+  criteria: Criteria,
+  below: Position = readCursor(undefined),
+  limit: number | null = null,
+): Promise<NamedReport[]> {
+  const search = searchBy(CRITERIA.filter((criterion) => criteria[criterion] !== undefined));
+  return search(db).execute({ ...criteria, belowAt: below.at, belowId: below.id, limit });
+}
+
+const everyColumn = Object.fromEntries(Object.keys(columns).map((name) => [name, value(name)]));
+const insertion = prepared((db) =>
+  db
+    .insert(reports)
+    .values(everyColumn as Record<keyof HarvestReportRow, Placeholder>)
+    .prepare("harvest_insertion"),
+);
+
+export async function insertReport(tx: Executor, report: HarvestReportRow): Promise<void> {
+  await insertion(tx).execute(report);
+}
+
+// Reading the whole territory would bring its boundary along.
+const nameOfTerritory = prepared((db) =>
+  db
+    .select({ name: territories.name })
+    .from(territories)
+    .where(and(eq(territories.groupId, value("groupId")), eq(territories.id, value("id"))))
+    .prepare("name_of_territory"),
+);
+
+export async function findTerritoryName(db: Executor, groupId: string, id: string): Promise<string | undefined> {
+  return (await nameOfTerritory(db).execute({ groupId, id }))[0]?.name;
+}
+
+export function countWaitingShots(db: Executor, groupId: string): Promise<number> {
+  return db.$count(reports, and(eq(reports.groupId, groupId), eq(reports.status, "waiting")));
+}
+
+export async function insertRevision(tx: Executor, revision: typeof harvestRevisions.$inferInsert): Promise<void> {
+  await tx.insert(harvestRevisions).values(revision);
+}
+
+const revisionsOfReport = prepared((db) => {
+  const { id, action, before, after, createdAt, userId, reportId } = harvestRevisions;
+  return db
+    .select({ id, action, before, after, createdAt, userName: users.displayName })
+    .from(harvestRevisions)
+    .leftJoin(users, eq(users.id, userId))
+    .where(eq(reportId, value("reportId")))
+    .orderBy(id)
+    .prepare("revisions_of_report");
+});
+
+export function listRevisions(db: Executor, reportId: string): Promise<HarvestRevision[]> {
+  return revisionsOfReport(db).execute({ reportId });
+}
+
+const bookedInSeason = and(
+  eq(reports.groupId, value("groupId")),
+  eq(reports.seasonYear, value("seasonYear")),
+  eq(reports.status, "booked"),
+);
+
+function headsOf(category: HarvestCategory): SQL<number> {
+  return sql`coalesce(sum(${reports.count}) filter (where ${eq(reports.category, category)}), 0)`.mapWith(Number);
+}
+
+const shotsByMonth = prepared((db) =>
+  db
+    .select({
+      month: sql<number>`extract(month from ${reports.at} at time zone ${value("timeZone")})::int`.as("month"),
+      species: reports.species,
+      ageClass: reports.ageClass,
+      shot: headsOf("shot"),
+    })
+    .from(reports)
+    .where(and(bookedInSeason, eq(reports.category, "shot")))
+    .groupBy(({ month, species, ageClass }) => [month, species, ageClass])
+    .orderBy(({ month, species, ageClass }) => [month, species, ageClass])
+    .prepare("shots_by_month"),
+);
+
+export function sumShotsByMonth(
+  db: Executor,
+  season: { groupId: string; seasonYear: number; timeZone: string },
+): Promise<HarvestStatistics["thisSeason"]> {
+  return shotsByMonth(db).execute(season);
+}
+
+const headsByTerritory = prepared((db) =>
+  db
+    .select({
+      territoryId: reports.territoryId,
+      territoryName: sql<string | null>`max(${territoryName})`,
+      shot: headsOf("shot"),
+      fallen: headsOf("fallen"),
+      wolfKill: headsOf("wolfKill"),
+    })
+    .from(reports)
+    .leftJoin(territories, itsTerritory)
+    .where(bookedInSeason)
+    .groupBy(reports.territoryId)
+    .orderBy(sql`max(${territoryName})`, reports.territoryId)
+    .prepare("heads_by_territory"),
+);
+
+export function sumHeadsByTerritory(
+  db: Executor,
+  season: { groupId: string; seasonYear: number },
+): Promise<HarvestStatistics["territories"]> {
+  return headsByTerritory(db).execute(season);
+}

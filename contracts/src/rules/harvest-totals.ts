@@ -1,0 +1,51 @@
+import type { HarvestFacts, HarvestLine, HarvestTotals } from "../schemas/harvest";
+import { ALL_SPECIES, classesOf, UNKNOWN_CLASS } from "./species";
+import { lightOf } from "./traffic-light";
+
+export type GameClass = Pick<HarvestFacts, "species" | "ageClass">;
+type Heads = Pick<HarvestFacts, "category" | "count">;
+
+export const NO_HEADS: HarvestTotals = { shot: 0, fallen: 0, wolfKill: 0 };
+
+export function classKey({ species, ageClass }: GameClass): string {
+  return `${species}.${ageClass}`;
+}
+
+const RANKS = new Map(
+  ALL_SPECIES.flatMap((species) =>
+    [...classesOf(species), UNKNOWN_CLASS].map((ageClass) => classKey({ species, ageClass })),
+  ).map((key, rank) => [key, rank]),
+);
+
+export function totalsOf({ category, count }: Heads): HarvestTotals {
+  return { ...NO_HEADS, [category]: count };
+}
+
+export function sumTotals(parts: HarvestTotals[]): HarvestTotals {
+  const sum = (category: keyof HarvestTotals): number => parts.reduce((heads, part) => heads + part[category], 0);
+  return { shot: sum("shot"), fallen: sum("fallen"), wolfKill: sum("wolfKill") };
+}
+
+/** The lines of an overview: each with its light, in the catalogue's order. */
+export function overviewOf(tallies: Omit<HarvestLine, "light">[]): HarvestLine[] {
+  return tallies
+    .map((tally) => ({ rank: RANKS.get(classKey(tally)) ?? 0, tally }))
+    .sort((one, other) => one.rank - other.rank)
+    .map(({ tally }) => ({ ...tally, light: lightOf(tally) }));
+}
+
+/** An overview leaves out a class with neither target nor reports. */
+export function lineFor(lines: HarvestLine[], { species, ageClass }: GameClass): HarvestLine {
+  const listed = lines.find((line) => line.species === species && line.ageClass === ageClass);
+  return listed ?? { species, ageClass, target: null, light: "grey", ...NO_HEADS };
+}
+
+/** The overview as it is once these reports count too. */
+export function withReports(lines: HarvestLine[], reports: (GameClass & Heads)[]): HarvestLine[] {
+  const byClass = new Map(lines.map((line) => [classKey(line), line]));
+  for (const report of reports) {
+    const line = byClass.get(classKey(report)) ?? lineFor([], report);
+    byClass.set(classKey(report), { ...line, ...sumTotals([line, totalsOf(report)]) });
+  }
+  return overviewOf([...byClass.values()]);
+}
