@@ -316,6 +316,18 @@ CREATE TABLE "hidden_posts" (
 	CONSTRAINT "hidden_posts_user_id_target_id_pk" PRIMARY KEY("user_id","target_id")
 );
 --> statement-breakpoint
+CREATE TABLE "news_posts" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"group_id" uuid NOT NULL,
+	"author_id" uuid NOT NULL,
+	"title" text NOT NULL,
+	"body" text NOT NULL,
+	"attachments" jsonb NOT NULL,
+	"pinned" boolean NOT NULL,
+	"pushed" boolean NOT NULL,
+	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "mail_stop_tokens" (
 	"user_id" uuid NOT NULL,
 	"token" text NOT NULL,
@@ -402,6 +414,8 @@ ALTER TABLE "hidden_authors" ADD CONSTRAINT "hidden_authors_user_id_users_id_fk"
 ALTER TABLE "hidden_authors" ADD CONSTRAINT "hidden_authors_target_id_users_id_fk" FOREIGN KEY ("target_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "hidden_posts" ADD CONSTRAINT "hidden_posts_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "hidden_posts" ADD CONSTRAINT "hidden_posts_target_id_board_posts_id_fk" FOREIGN KEY ("target_id") REFERENCES "public"."board_posts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "news_posts" ADD CONSTRAINT "news_posts_group_id_groups_id_fk" FOREIGN KEY ("group_id") REFERENCES "public"."groups"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "news_posts" ADD CONSTRAINT "news_posts_author_id_users_id_fk" FOREIGN KEY ("author_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "mail_stop_tokens" ADD CONSTRAINT "mail_stop_tokens_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "messages" ADD CONSTRAINT "messages_group_id_groups_id_fk" FOREIGN KEY ("group_id") REFERENCES "public"."groups"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notices" ADD CONSTRAINT "notices_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -449,6 +463,8 @@ CREATE INDEX "complaints_post_id_index" ON "complaints" USING btree ("post_id");
 CREATE INDEX "complaints_advert_id_index" ON "complaints" USING btree ("advert_id");--> statement-breakpoint
 CREATE INDEX "hidden_authors_target_id_index" ON "hidden_authors" USING btree ("target_id");--> statement-breakpoint
 CREATE INDEX "hidden_posts_target_id_index" ON "hidden_posts" USING btree ("target_id");--> statement-breakpoint
+CREATE INDEX "news_posts_group_id_pinned_created_at_id_index" ON "news_posts" USING btree ("group_id","pinned","created_at","id");--> statement-breakpoint
+CREATE INDEX "news_posts_author_id_index" ON "news_posts" USING btree ("author_id");--> statement-breakpoint
 CREATE INDEX "messages_target_id_index" ON "messages" USING btree ("target_id");--> statement-breakpoint
 CREATE INDEX "messages_group_id_index" ON "messages" USING btree ("group_id");--> statement-breakpoint
 CREATE INDEX "notices_message_id_index" ON "notices" USING btree ("message_id");--> statement-breakpoint

@@ -42,7 +42,7 @@ export const unreadNotices = z.object({
   /** Changes whenever the rest does. */
   stamp: z.string(),
   count: z.int(),
-  /** The newest of them, at most a page. */
+  /** Only the newest of them. */
   items: z.array(notice),
 });
 

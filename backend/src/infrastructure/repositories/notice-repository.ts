@@ -1,6 +1,6 @@
-import { LIMITS } from "@waidkreis/contracts/rules/limits";
+import { NEWEST_UNREAD } from "@waidkreis/contracts/rules/notices";
 import type { Language } from "@waidkreis/contracts/schemas/common";
-import type { Notice, PushKind, ReadNotices } from "@waidkreis/contracts/schemas/notices";
+import type { Notice, PushKind, ReadNotices, UnreadNotices } from "@waidkreis/contracts/schemas/notices";
 import { and, desc, eq, inArray, lte, not, sql } from "drizzle-orm";
 import { prepared, type Executor } from "../database";
 import { groups, users } from "../schema/accounts";
@@ -8,10 +8,11 @@ import { messages, notices } from "../schema/notices";
 import { mayHear } from "./message-repository";
 import { PAGE_FETCH, type Position } from "./paging";
 
+type Unread = Omit<UnreadNotices, "stamp">;
+
 const { kind, topic, targetId, title, detail, at } = messages;
 const { id, alert, read, createdAt } = notices;
 const noticeColumns = { id, kind, topic, targetId, title, detail, at, alert, read, createdAt };
-const ofUser = eq(notices.userId, sql.placeholder("userId"));
 const itsMessage = eq(messages.id, notices.messageId);
 const itsReader = and(eq(users.id, notices.userId), mayHear);
 
@@ -20,32 +21,47 @@ const page = prepared((db) =>
     .select(noticeColumns)
     .from(notices)
     .innerJoin(messages, itsMessage)
-    .where(and(ofUser, sql`(${createdAt}, ${id}) < (${sql.placeholder("at")}, ${sql.placeholder("id")})`))
+    .where(
+      and(
+        eq(notices.userId, sql.placeholder("userId")),
+        sql`(${createdAt}, ${id}) < (${sql.placeholder("at")}, ${sql.placeholder("id")})`,
+      ),
+    )
     .orderBy(desc(createdAt), desc(id))
     .limit(PAGE_FETCH)
     .prepare("notices_page"),
 );
 
-// Joins the reader, whose standing can change while their request waits.
-const unread = prepared((db) =>
-  db
-    .select({ notice: noticeColumns, total: sql<number>`count(*) over ()::int` })
+// Checks the readers' standing again, since it can change while their requests wait.
+const unread = prepared((db) => {
+  const { userId } = notices;
+  const all = db
+    .select({
+      ...noticeColumns,
+      userId,
+      total: sql<number>`count(*) over (partition by ${userId})::int`.as("total"),
+      place: sql`row_number() over (partition by ${userId} order by ${createdAt} desc, ${id} desc)`.as("place"),
+    })
     .from(notices)
     .innerJoin(messages, itsMessage)
     .innerJoin(users, itsReader)
-    .where(and(ofUser, not(read)))
-    .orderBy(desc(createdAt), desc(id))
-    .limit(LIMITS.pageSize)
-    .prepare("notices_unread"),
-);
+    .where(and(sql`${userId} = any(${sql.placeholder("userIds")})`, not(read)))
+    .as("unread");
+  return db.select().from(all).where(lte(all.place, NEWEST_UNREAD)).orderBy(all.place).prepare("notices_unread");
+});
 
 export function listNotices(db: Executor, userId: string, after: Position): Promise<Notice[]> {
   return page(db).execute({ userId, ...after });
 }
 
-export async function listUnread(db: Executor, userId: string): Promise<{ count: number; items: Notice[] }> {
-  const rows = await unread(db).execute({ userId });
-  return { count: rows[0]?.total ?? 0, items: rows.map((row) => row.notice) };
+/** By user id. Those with nothing unread are left out. */
+export async function listUnread(db: Executor, userIds: string[]): Promise<Map<string, Unread>> {
+  const byUser = new Map<string, Unread>();
+  for (const { userId, total, place, ...notice } of await unread(db).execute({ userIds })) {
+    if (!byUser.has(userId)) byUser.set(userId, { count: total, items: [] });
+    byUser.get(userId)?.items.push(notice);
+  }
+  return byUser;
 }
 
 export async function setRead(db: Executor, userId: string, { ids, until }: ReadNotices): Promise<void> {
