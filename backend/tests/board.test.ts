@@ -1,7 +1,8 @@
 import { boardRoutes } from "@waidkreis/contracts/routes/board";
 import { mediaRoutes } from "@waidkreis/contracts/routes/media";
 import { DAY_MS, iso, MINUTE_MS } from "@waidkreis/contracts/rules/time";
-import { uploadDot } from "@waidkreis/dev/media/upload";
+import { stillClip } from "@waidkreis/dev/media/clips";
+import { upload, uploadDot } from "@waidkreis/dev/media/upload";
 import { randomUUID } from "node:crypto";
 import { describe, expect, test } from "vitest";
 import {
@@ -126,6 +127,24 @@ describe("venison", () => {
     ]) {
       expect(await noticesAbout(server, reader, await write(author, body))).toEqual([]);
     }
+  });
+});
+
+describe("reels", () => {
+  const postReel = (videoId) => author.attempt(boardRoutes.create, { body: { kind: "reel", videoId } });
+
+  test("the server takes a reel of 60 s, and refuses one of 61 s as a new post and as an edit", async () => {
+    const [fits, tooLong] = [await upload(author, await stillClip(60)), await upload(author, await stillClip(61))];
+    const reel = (await postReel(fits)).json();
+    expect((await postReel(tooLong)).json()).toMatchObject({ code: "videoTooLong", details: { seconds: 60 } });
+    expect(await attemptOn(author, boardRoutes.update, reel, { videoId: tooLong })).toMatch(/videoTooLong/);
+    expect((await reader.call(boardRoutes.list, { query: { kind: "reel" } })).items).toMatchObject([{ videoId: fits }]);
+  });
+
+  test("a picture is no reel, and a clip cannot pass as another post's picture", async () => {
+    expect(await outcome(postReel(await uploadDot(author)))).toBe("400 mediaWrongKind");
+    const body = { ...SALE, mediaKeys: [await upload(author, await stillClip(61))] };
+    expect(await outcome(author.attempt(boardRoutes.create, { body }))).toBe("400 mediaWrongKind");
   });
 });
 

@@ -38,6 +38,8 @@ export const waiting = z.object({
   adverts: z.array(advertReview),
   reportedPosts: z.array(z.object({ post, complaints })),
   reportedAdverts: z.array(z.object({ advert: advertReview, complaints })),
+  /** Shots past a target that members passed on. They are decided in the harvest record. */
+  shots: z.int(),
 });
 
 export type ComplaintFields = z.infer<typeof complaintFields>;

@@ -1,5 +1,6 @@
 import type { Complaint, Waiting } from "@waidkreis/contracts/schemas/moderation";
 import { listComplaints } from "../../infrastructure/repositories/complaint-repository";
+import { countWaitingShots } from "../../infrastructure/repositories/harvest-repository";
 import { listReportedPosts } from "../../infrastructure/repositories/post-repository";
 import { listEntries } from "../../infrastructure/repositories/register-repository";
 import { listMembers } from "../../infrastructure/repositories/user-repository";
@@ -10,12 +11,13 @@ import { listAdvertReviews } from "./advert-review-service";
 /** All that waits for an admin's decision. */
 export async function gatherWaiting(context: Context, actor: Actor): Promise<Waiting> {
   const { db } = context;
-  const [members, entries, reviews, posts, complaints] = await Promise.all([
+  const [members, entries, reviews, posts, complaints, shots] = await Promise.all([
     listMembers(db, actor.groupId),
     listEntries(db, actor.groupId),
     listAdvertReviews(context, actor),
     listReportedPosts(db, actor),
     listComplaints(db, actor.groupId),
+    countWaitingShots(db, actor.groupId),
   ]);
   const about = (id: string): Complaint[] => complaints.filter(({ postId, advertId }) => id === (postId ?? advertId));
 
@@ -28,5 +30,5 @@ export async function gatherWaiting(context: Context, actor: Actor): Promise<Wai
       .filter(({ id, approved }) => approved && about(id).length > 0)
       .map((advert) => ({ advert, complaints: about(advert.id) })),
   };
-  return { ...lists, count: Object.values(lists).flat().length };
+  return { ...lists, shots, count: Object.values(lists).flat().length + shots };
 }
