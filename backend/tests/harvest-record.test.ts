@@ -177,7 +177,7 @@ test("after any run of reports, corrections, voids and target changes, all lists
     for (const offset of [0, 1]) await expectAgreement(seasonIn(firstYear + offset));
   });
 
-  await fc.assert(property, { seed: 1848, numRuns: 10, endOnFailure: true });
+  await fc.assert(property, { seed: 1848, numRuns: 15, endOnFailure: true });
   expect([...seen]).toEqual(
     expect.arrayContaining(["create 409", "update 200", "update 409", "book 200", "book 409", "remove 200"]),
   );

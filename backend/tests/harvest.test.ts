@@ -130,8 +130,9 @@ describe("corrections", () => {
   test("keep who changed what, once", async () => {
     const party = await huntingParty(server);
     const report = await party.report({ remark: "Am Bach" });
-    for (const _ of [1, 2]) await party.tryOn(update, report, { ...SHOT, ageClass: "doe" }, party.member);
-    for (const _ of [1, 2]) expect(await party.tryOn(remove, report)).toBe("200");
+    const twice = async (...attempt) => [await party.tryOn(...attempt), await party.tryOn(...attempt)];
+    expect(await twice(update, report, { ...SHOT, ageClass: "doe" }, party.member)).toEqual(["200", "200"]);
+    expect(await twice(remove, report)).toEqual(["200", "200"]);
     const { items } = await party.member.call(revisions, { params: report });
     expect(items.map(({ action, userName, before, after }) => [action, userName, before, after])).toEqual([
       ["corrected", "Gisela Müller", { ageClass: "yearling", sex: "m" }, { ageClass: "doe", sex: "f" }],

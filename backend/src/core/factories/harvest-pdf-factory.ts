@@ -44,7 +44,7 @@ function reportTable(list: HarvestList): Content {
   return tableOf(list.reports, [
     [words.number, 21, (_, index) => index + 1, "right"],
     [words.date, 47, (report) => printedDate(report.at, list)],
-    [words.species, 60, (report) => speciesName(report.species, language)],
+    [words.species, 58, (report) => speciesName(report.species, language)],
     [
       words.ageClass,
       64,
@@ -52,11 +52,11 @@ function reportTable(list: HarvestList): Content {
     ],
     [words.sex, 45, (report) => (report.sex === "unknown" ? "" : words[report.sex])],
     [words.count, 24, (report) => report.count, "right"],
-    [words.category, 70, (report) => words[report.category] + (report.roadKill ? ` (${words.roadKill})` : "")],
+    [words.category, 40, (report) => words[report.category] + (report.roadKill ? ` (${words.roadKill})` : "")],
     [words.weight, 33, (report) => printedNumber(report.weightKg, language), "right"],
-    [words.tag, 56, (report) => report.tagNumber],
-    [words.territory, 70, (report) => report.territoryName ?? ""],
-    [words.shooter, 78, (report) => printedShooter(report, language)],
+    [words.tag, 52, (report) => report.tagNumber],
+    [words.territory, 100, (report) => report.territoryName ?? ""],
+    [words.shooter, 84, (report) => printedShooter(report, language)],
     [words.remark, 97, (report) => report.remark],
   ]);
 }
@@ -97,23 +97,18 @@ function signatureLines(labels: string[]): Content {
     lineWidth: 0.5,
     lineColor: PDF_COLORS.ink,
   } as const;
-  return {
-    unbreakable: true,
-    columnGap: 40,
-    columns: labels.map((text) => ({
-      width: SIGNATURE_WIDTH,
-      stack: [{ canvas: [{ ...rule }] }, { text, style: "note", marginTop: 3 }],
-    })),
-  };
+  return labels.flatMap((text): Content[] => [{ canvas: [{ ...rule }] }, { text, style: "note", marginTop: 3 }]);
 }
 
 export function listPdf(list: HarvestList): PdfDefinition {
   const words = HARVEST_WORDS[list.language];
+  const signature = signatureLines([words.placeAndDate, words.signature]);
   const tables: Content[] = [
     reportTable(list),
     { text: words.weightNote, style: "note", marginTop: 6 },
     { text: words.summary, style: "heading", pageBreak: "before" },
-    summaryTable(list),
+    // Beside the summary, the signature cannot end up alone on a page.
+    { columns: [summaryTable(list), { width: SIGNATURE_WIDTH, stack: [signature] }] },
   ];
   return {
     title: `${words.list} · ${words.season} ${list.season}`,
@@ -122,6 +117,6 @@ export function listPdf(list: HarvestList): PdfDefinition {
       .join(" · "),
     language: list.language,
     pageOrientation: "landscape",
-    content: [list.reports.length > 0 ? tables : words.empty, signatureLines([words.placeAndDate, words.signature])],
+    content: list.reports.length > 0 ? tables : [words.empty, signature],
   };
 }

@@ -1,6 +1,6 @@
 import type { HuntingCalendar } from "@waidkreis/contracts/rules/season";
 import type { HarvestCategory, HarvestTotals } from "@waidkreis/contracts/schemas/harvest";
-import { and, eq, isNotNull, sql, type SQL } from "drizzle-orm";
+import { and, eq, sql, type SQL } from "drizzle-orm";
 import { only, prepared, type Executor } from "../database";
 import { groups } from "../schema/accounts";
 import { harvestTallies, type TallyRow } from "../schema/harvest";
@@ -94,8 +94,4 @@ export async function storeTarget(db: Executor, line: TallyKey, heads: number | 
       .onConflictDoUpdate({ target: key, set: { target: heads } })
       .returning(tallyColumns),
   );
-}
-
-export async function hasTargets(db: Executor, group: string): Promise<boolean> {
-  return (await db.$count(harvestTallies, and(eq(groupId, group), isNotNull(target)))) > 0;
 }

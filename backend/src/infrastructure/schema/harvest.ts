@@ -1,6 +1,5 @@
 import type { Species } from "@waidkreis/contracts/rules/species";
 import type { HarvestFacts, HarvestReport, HarvestRevision } from "@waidkreis/contracts/schemas/harvest";
-import { sql } from "drizzle-orm";
 import { boolean, doublePrecision, index, integer, jsonb, pgTable, primaryKey, text, uuid } from "drizzle-orm/pg-core";
 import { users, withGroup } from "./accounts";
 import { instant, withCreatedAt, withId } from "./columns";
