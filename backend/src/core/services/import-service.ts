@@ -1,0 +1,136 @@
+import type { RefusalCode } from "@waidkreis/contracts/routes/refusals";
+import type { Shape } from "@waidkreis/contracts/rules/polygon";
+import type { ContactFields } from "@waidkreis/contracts/schemas/contacts";
+import { newFacility } from "@waidkreis/contracts/schemas/facilities";
+import type {
+  ContactPreview,
+  ImportProblem,
+  ImportResult,
+  MapPreview,
+  MapSelection,
+  MemberPreview,
+} from "@waidkreis/contracts/schemas/imports";
+import { lock, type Executor } from "../../infrastructure/database";
+import { contactRecords, insertContacts } from "../../infrastructure/repositories/contact-repository";
+import { facilityRecords, insertFacilities } from "../../infrastructure/repositories/facility-repository";
+import { listReachedAddresses } from "../../infrastructure/repositories/moving-in-repository";
+import { insertTerritories, territoryRecords } from "../../infrastructure/repositories/territory-repository";
+import type { Actor, Context } from "../context";
+import { importProblem } from "../factories/import-problem-factory";
+import type { Entry } from "../importers/entry";
+import { contactMarks, facilityMarks, stockOf, territoryMarks, type Place, type Stock } from "../importers/likeness";
+import { mapEntries } from "../importers/map-entries";
+import { readMapFile } from "../importers/map-file";
+import { contactEntry, inviteeEntry } from "../importers/people-entries";
+import { readTable, type Table, type TableRow } from "../importers/table-file";
+import { Refusal } from "../refusal";
+
+interface Preview<Item> {
+  items: (Item & { known: boolean })[];
+  problems: ImportProblem[];
+}
+
+async function mapStock(
+  db: Executor,
+  groupId: string,
+): Promise<{ territories: Stock<Shape>; facilities: Stock<Place> }> {
+  return {
+    territories: stockOf(groupId, territoryMarks, await territoryRecords.list(db, groupId)),
+    facilities: stockOf(groupId, facilityMarks, await facilityRecords.list(db, groupId)),
+  };
+}
+
+async function contactStock(db: Executor, groupId: string): Promise<Stock<ContactFields>> {
+  return stockOf(groupId, contactMarks, await contactRecords.list(db, groupId));
+}
+
+function previewOf<Item>(entries: Entry<Item>[], stock: Stock<NoInfer<Item>>): Preview<Item> {
+  const items = new Map<string, Item & { known: boolean }>();
+  const problems: ImportProblem[] = [];
+  for (const { origin, item, finding } of entries) {
+    if (finding) problems.push(importProblem(origin, finding));
+    if (!item) continue;
+    const id = stock.idOf(item);
+    if (items.has(id)) problems.push(importProblem(origin, { code: "repeated" }));
+    else items.set(id, { ...item, known: stock.has(item) });
+  }
+  return { items: [...items.values()], problems };
+}
+
+function entriesIn<Item>(
+  table: Table | undefined,
+  entryOf: (row: TableRow) => Entry<Item>,
+  headless: RefusalCode,
+): Entry<Item>[] {
+  if (!table) throw new Refusal(headless);
+  if (table.rows.length === 0) throw new Refusal("importEmpty");
+  const skipped = table.otherSheets.map((name) => ({ origin: { name }, finding: { code: "sheetSkipped" as const } }));
+  return [...skipped, ...table.rows.map(entryOf)];
+}
+
+export async function previewMap({ db }: Context, actor: Actor, file: Buffer): Promise<MapPreview> {
+  const features = readMapFile(file);
+  if (features.length === 0) throw new Refusal("importEmpty");
+  const entries = mapEntries(features, actor.language);
+  const stock = await mapStock(db, actor.groupId);
+  const territories = previewOf(entries.territories, stock.territories);
+  const facilities = previewOf(entries.facilities, stock.facilities);
+  return {
+    territories: territories.items,
+    facilities: facilities.items,
+    problems: [...territories.problems, ...facilities.problems],
+  };
+}
+
+export async function previewContacts({ db }: Context, actor: Actor, file: Buffer): Promise<ContactPreview> {
+  const table = await readTable(file, ["name", "lastName", "company"]);
+  return previewOf(entriesIn(table, contactEntry, "importNoNameColumn"), await contactStock(db, actor.groupId));
+}
+
+export async function previewMembers({ db }: Context, { groupId }: Actor, file: Buffer): Promise<MemberPreview> {
+  const entries = entriesIn(await readTable(file, ["email"]), inviteeEntry, "importNoEmailColumn");
+  const reached = await listReachedAddresses(db, groupId);
+  return previewOf(
+    entries,
+    stockOf<{ email: string }>(groupId, ({ email }) => [email], reached),
+  );
+}
+
+/** What the group lacks, each once, with its id. */
+function missingFrom<Item>(stock: Stock<NoInfer<Item>>, items: Item[]): (Item & { id: string })[] {
+  const byId = new Map(items.filter((item) => !stock.has(item)).map((item) => [stock.idOf(item), item]));
+  return [...byId].map(([id, item]) => ({ ...item, id }));
+}
+
+/** All or nothing, and one import of a group at a time, so that a double tap finds what the first one stored. */
+function save(
+  { db }: Context,
+  groupId: string,
+  offered: number,
+  store: (tx: Executor) => Promise<number>,
+): Promise<ImportResult> {
+  return db.transaction(async (tx) => {
+    await lock(tx, `import ${groupId}`);
+    const added = await store(tx);
+    return { added, skipped: offered - added };
+  });
+}
+
+export function saveMap(context: Context, { groupId }: Actor, selection: MapSelection): Promise<ImportResult> {
+  return save(context, groupId, selection.territories.length + selection.facilities.length, async (tx) => {
+    const stock = await mapStock(tx, groupId);
+    const territories = missingFrom(stock.territories, selection.territories);
+    const facilities = missingFrom(stock.facilities, selection.facilities).map((place) => newFacility.parse(place));
+    await insertTerritories(tx, groupId, territories, context.now());
+    await insertFacilities(tx, groupId, facilities, context.now());
+    return territories.length + facilities.length;
+  });
+}
+
+export function saveContacts(context: Context, { groupId }: Actor, items: ContactFields[]): Promise<ImportResult> {
+  return save(context, groupId, items.length, async (tx) => {
+    const contacts = missingFrom(await contactStock(tx, groupId), items);
+    await insertContacts(tx, groupId, contacts);
+    return contacts.length;
+  });
+}
