@@ -1,7 +1,7 @@
 import * as z from "zod";
 import { IMPORT_LIMITS } from "../rules/import-limits";
 import { LIMITS } from "../rules/limits";
-import { contactFields } from "./contacts";
+import { contact, contactFields } from "./contacts";
 import { facilityFields, facilityType } from "./facilities";
 import { invitee } from "./members";
 import { newTerritory, territoryFields } from "./territories";
@@ -49,7 +49,10 @@ export const mapPreview = z.object({
   facilities: z.array(place.extend({ type: facilityType.nullable(), ...known })),
   problems,
 });
-export const contactPreview = z.object({ items: z.array(contactFields.extend(known)), problems });
+export const contactPreview = z.object({
+  items: z.array(contact.omit({ id: true, groupId: true }).extend(known)),
+  problems,
+});
 export const memberPreview = z.object({ items: z.array(invitee.extend(known)), problems });
 
 export const mapSelection = z.object({

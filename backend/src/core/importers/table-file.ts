@@ -1,4 +1,5 @@
-import { LIMITS } from "@waidkreis/contracts/rules/limits";
+import { IMPORT_LIMITS } from "@waidkreis/contracts/rules/import-limits";
+import { LIMITS, MEGABYTE } from "@waidkreis/contracts/rules/limits";
 import { fileTypeFromBuffer } from "file-type";
 import Papa from "papaparse";
 import { Refusal } from "../refusal";
@@ -87,16 +88,21 @@ function rowsBelow({ sheet, index, headings, columns }: Header): TableRow[] {
   return rows;
 }
 
+function parse(text: string, delimiter: string, rows: number): Papa.ParseResult<string[]> {
+  return Papa.parse<string[]>(text, { delimiter, preview: rows, newline: "\n", fastMode: false });
+}
+
 function csvTable(text: string, needed: Column[]): Table | undefined {
-  const parse = (delimiter: string, preview: number): Papa.ParseResult<string[]> =>
-    Papa.parse<string[]>(text, { delimiter, preview, newline: "\n", fastMode: false });
-  const openings = SEPARATORS.map((name) => ({ name, rows: parse(name, ROWS_ABOVE_HEADER + 1).data }));
+  const openings = SEPARATORS.map((name) => ({
+    name,
+    rows: parse(text.slice(0, MEGABYTE), name, ROWS_ABOVE_HEADER + 1).data,
+  }));
   const header = bestHeader(openings, needed);
   if (!header) return undefined;
 
   const [separator, limit] = [header.sheet.name, IMPORT_LIMITS.csvCells];
   if (text.split(separator, limit + 1).length > limit) throw new Refusal("importTooManyCells", { limit });
-  const { data, errors, meta } = parse(separator, MOST_ROWS + 1);
+  const { data, errors, meta } = parse(text, separator, MOST_ROWS + 1);
   // An open quote swallows the rows after it.
   if (errors[0]) throw new Refusal("importOpenQuote", { row: (errors[0].row ?? 0) + 1 });
   if (meta.truncated) throw new Refusal("importTooManyRows", { limit: LIMITS.importRows });
