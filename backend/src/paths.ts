@@ -7,3 +7,4 @@ function fromBackend(path: string): string {
 
 export const MIGRATIONS_DIR = fromBackend("migrations");
 export const WEB_BUILD_DIR = fromBackend("../app/dist");
+export const LEGAL_TEMPLATES_DIR = fromBackend("../legal");

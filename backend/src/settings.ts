@@ -1,5 +1,6 @@
 import { LIMITS } from "@waidkreis/contracts/rules/limits";
 import * as z from "zod";
+import { LEGAL_TEMPLATES_DIR } from "./paths";
 
 const count = z.coerce.number("must be a number").int("must be a whole number").min(1, "must be at least 1");
 
@@ -19,6 +20,7 @@ const schema = z.object({
     .default(3000),
   HOST: z.string().default("127.0.0.1"),
   MEDIA_DIR: z.string().default("data/media"),
+  LEGAL_DIR: z.string().default(LEGAL_TEMPLATES_DIR),
   GROUP_FOUNDERS: z
     .string()
     .default("")
@@ -34,6 +36,7 @@ const schema = z.object({
   S3_REGION: z.string().default("us-east-1"),
   TRUSTED_PROXIES: z.string().optional(),
   GOOGLE_MAPS_WEB_KEY: z.string().optional(),
+  GOOGLE_MAPS_MAP_ID: z.string().default("DEMO_MAP_ID"),
   LOG_LEVEL: z
     .enum(["debug", "info", "warn", "error", "silent"], "must be debug, info, warn, error or silent")
     .default("info"),

@@ -3,12 +3,32 @@ export const HEIGHT = 1000;
 
 /** `layers` run from the farthest ridge to the nearest ground. */
 export const LIGHTS = {
-  dawn: { sky: ["#e9a77c", "#fdeccb"], sun: "#fffaf0", layers: ["#d9c1a2", "#a7ab8b", "#69876c", "#93a468", "#24402f"] },
+  dawn: {
+    sky: ["#e9a77c", "#fdeccb"],
+    sun: "#fffaf0",
+    layers: ["#d9c1a2", "#a7ab8b", "#69876c", "#93a468", "#24402f"],
+  },
   day: { sky: ["#79b4d6", "#e6f2ee"], sun: "#fffdf2", layers: ["#abcdc9", "#78a996", "#42795b", "#9dbb62", "#2b5231"] },
-  dusk: { sky: ["#5d4a7a", "#f7a560"], sun: "#ffe6b0", layers: ["#c5816c", "#935f61", "#5c4352", "#86703f", "#261f28"] },
-  night: { sky: ["#0d1a33", "#3c5d80"], sun: "#f2f0dc", layers: ["#34536f", "#27425a", "#1a3044", "#3a5a5c", "#0b1721"] },
-  autumn: { sky: ["#c3d3cf", "#faf0d7"], sun: "#fffdf5", layers: ["#e0c898", "#cf9c58", "#a2602f", "#c9ae62", "#43351f"] },
-  winter: { sky: ["#9fb8d0", "#f6ebe4"], sun: "#ffffff", layers: ["#ccd6e0", "#a0b4c4", "#67868f", "#eef3f6", "#33504f"] },
+  dusk: {
+    sky: ["#5d4a7a", "#f7a560"],
+    sun: "#ffe6b0",
+    layers: ["#c5816c", "#935f61", "#5c4352", "#86703f", "#261f28"],
+  },
+  night: {
+    sky: ["#0d1a33", "#3c5d80"],
+    sun: "#f2f0dc",
+    layers: ["#34536f", "#27425a", "#1a3044", "#3a5a5c", "#0b1721"],
+  },
+  autumn: {
+    sky: ["#c3d3cf", "#faf0d7"],
+    sun: "#fffdf5",
+    layers: ["#e0c898", "#cf9c58", "#a2602f", "#c9ae62", "#43351f"],
+  },
+  winter: {
+    sky: ["#9fb8d0", "#f6ebe4"],
+    sun: "#ffffff",
+    layers: ["#ccd6e0", "#a0b4c4", "#67868f", "#eef3f6", "#33504f"],
+  },
 } as const;
 
 export type Light = keyof typeof LIGHTS;

@@ -9,7 +9,9 @@ function place(figure: string, x: number, y: number, size: number): string {
 
 const SUBJECTS = {
   forest: (chance, light) =>
-    repeat(9, (tree) => fir(chance() * WIDTH, 760 + tree * 16, 260 + tree * 36, LIGHTS[light].layers[tree < 5 ? 2 : 4])),
+    repeat(9, (tree) =>
+      fir(chance() * WIDTH, 760 + tree * 16, 260 + tree * 36, LIGHTS[light].layers[tree < 5 ? 2 : 4]),
+    ),
   hide: () => place(RAISED_HIDE, 780, 860, 1.22),
   bait: () => place(BAIT_SITE, 800, 820, 1.4),
   camera: () => place(TRAIL_CAMERA, 800, 980, 1.45),

@@ -1,13 +1,10 @@
-import { folderStore } from "@waidkreis/backend/src/infrastructure/files/folder-store";
-import { createServer, type Server, type ServerParts } from "@waidkreis/backend/src/server";
-import { readSettings } from "@waidkreis/backend/src/settings";
+import type { ServerParts } from "@waidkreis/backend/src/server";
 import { mkdtemp, rm } from "node:fs/promises";
 import { tmpdir } from "node:os";
 import { join } from "node:path";
 import { setTimeout } from "node:timers/promises";
 import { scratchDatabase } from "./databases";
-import { Mailbox } from "./mailbox";
-import { peopleOf, type People } from "./people";
+import { createStage, type Stage } from "./stage";
 
 export interface ScratchOptions extends Partial<Omit<ServerParts, "settings" | "now">> {
   settings?: Record<string, string>;
@@ -15,10 +12,7 @@ export interface ScratchOptions extends Partial<Omit<ServerParts, "settings" | "
   template?: string;
 }
 
-export interface ScratchServer extends Server, People {
-  mailbox: Mailbox;
-  /** Stops the server's clock at that instant, or with none lets it follow the real one again. */
-  setClock(instant?: string): void;
+export interface ScratchServer extends Stage {
   /** Waits until no job is running or due. */
   jobsDone(): Promise<void>;
   /** Listens on a free loopback port, which becomes the public address. */
@@ -33,32 +27,15 @@ export async function startScratchServer({
   ...parts
 }: ScratchOptions = {}): Promise<ScratchServer> {
   const database = await scratchDatabase(template);
-  const settings = readSettings({
-    DATABASE_URL: database.url,
-    PUBLIC_URL: "http://localhost",
-    SMTP_URL: "smtp://localhost",
-    MAIL_FROM: "post@waidkreis.test",
-    MEDIA_DIR: await mkdtemp(join(tmpdir(), "waidkreis-media-")),
-    GROUP_FOUNDERS: "*",
-    LOG_LEVEL: "error",
-    ...overrides,
-  });
-  const mailbox = new Mailbox();
-  let stoppedAt: string | undefined;
-  const now = (): Date => new Date(stoppedAt ?? Date.now());
-  const server = await createServer({
-    settings,
-    now,
-    mailer: mailbox,
-    files: await folderStore(settings.MEDIA_DIR),
-    ...parts,
-  });
+  const MEDIA_DIR = await mkdtemp(join(tmpdir(), "waidkreis-media-"));
+  const server = await createStage(
+    { DATABASE_URL: database.url, PUBLIC_URL: "http://localhost", MEDIA_DIR, ...overrides },
+    parts,
+  );
+  const { settings } = server.context;
 
   return {
     ...server,
-    ...peopleOf(server, mailbox),
-    mailbox,
-    setClock: (instant) => void (stoppedAt = instant),
     async jobsDone() {
       const open = "select from graphile_worker.jobs where locked_at is not null or (run_at <= now() and attempts = 0)";
       while ((await server.context.db.$client.query(open)).rowCount) await setTimeout(20);

@@ -6,6 +6,7 @@ const adminWrite = { access: "admin", outdates: ["me", "reservations", "waiting"
 
 export const memberRoutes = {
   list: route({ method: "GET", path: "/members", access: "admin", response: listOf(member) }),
+  get: route({ method: "GET", path: "/members/:id", access: "admin", params: byId, response: member }),
   update: route({
     ...adminWrite,
     method: "PATCH",

@@ -87,14 +87,15 @@ type Declared<Who, Response> = Pick<Route, "method" | "path" | "queues" | "outda
   access: Who;
   response: Response;
 };
+type Queues = { queues: true };
 type OfOne = { params: typeof byId };
 
 interface CollectionRoutes<C extends Collection> {
   list: Declared<C["read"], ReturnType<typeof listOf<C["record"]>>> & Pick<C, keyof C & "query">;
   get: Declared<C["read"], C["record"]> & OfOne;
-  create: Declared<C["write"], C["record"]> & { body: C["create"] };
-  update: Declared<C["write"], C["record"]> & OfOne & { body: C["update"] };
-  remove: Declared<C["write"], typeof done> & OfOne;
+  create: Declared<C["write"], C["record"]> & Queues & { body: C["create"] };
+  update: Declared<C["write"], C["record"]> & Queues & OfOne & { body: C["update"] };
+  remove: Declared<C["write"], typeof done> & Queues & OfOne;
 }
 
 /** The five routes of a resource. Its writes queue when there is no connection. */

@@ -1,0 +1,13 @@
+import { operationRoutes } from "@waidkreis/contracts/routes/operations";
+import { atom } from "jotai";
+import { callApi } from "../api/client";
+import { store } from "./store";
+
+/** Whether the last request got an answer. */
+export const onlineAtom = atom(true);
+
+/** While offline, asks the server whether that is still so. */
+export async function probeConnection(): Promise<boolean> {
+  if (!store.get(onlineAtom)) await callApi(operationRoutes.alive).catch(() => undefined);
+  return store.get(onlineAtom);
+}

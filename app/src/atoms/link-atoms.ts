@@ -1,0 +1,15 @@
+import { atom } from "jotai";
+import { store } from "./store";
+import { storedAtom } from "./stored-atom";
+
+/** The token of an opened sign-in link, until the user taps to spend it. */
+export const signInTokenAtom = atom<string | null>(null);
+/** Stored, because the mailed sign-in link opens in another tab than the invitation did. */
+export const inviteCodeAtom = storedAtom("invite-code", "");
+
+export function takeLink(url: string): void {
+  const token = /sign-in#token=([\w-]+)/.exec(url)?.[1];
+  const code = /join#code=([\w-]+)/.exec(url)?.[1];
+  if (token) store.set(signInTokenAtom, token);
+  if (code) store.set(inviteCodeAtom, code);
+}

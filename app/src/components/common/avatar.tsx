@@ -1,0 +1,22 @@
+import type { ReactNode } from "react";
+import { useColors } from "../../hooks/common/use-colors";
+import { AppText } from "./app-text";
+import { Column } from "./layout";
+
+export function Avatar({ name, large }: { name: string; large?: boolean }): ReactNode {
+  const colors = useColors();
+  const size = large ? 64 : 44;
+  const letters = name.split(/\s+/).flatMap((word) => /\p{L}/u.exec(word) ?? []);
+  return (
+    <Column
+      aria-hidden
+      align="center"
+      justify="center"
+      style={{ width: size, height: size, borderRadius: size, backgroundColor: colors.sand }}
+    >
+      <AppText variant={large ? "title" : "strong"} color="quiet" allowFontScaling={false}>
+        {[letters[0], letters.slice(1).at(-1)].join("").toUpperCase()}
+      </AppText>
+    </Column>
+  );
+}

@@ -1,0 +1,69 @@
+import type { ReactNode } from "react";
+import { useFormState, type FieldValues } from "react-hook-form";
+import { useTranslation } from "react-i18next";
+import type { AppForm } from "../../hooks/form/use-app-form";
+import { describeError } from "../../i18n/describe";
+import { AppText } from "./app-text";
+import { Button } from "./button";
+import { Screen, type ScreenProps } from "./screen";
+import { Note } from "./status";
+
+interface SubmitProps<Values extends FieldValues, Valid> {
+  form: AppForm<Values, Valid>;
+  submitLabel?: string;
+  submitDisabled?: boolean;
+  /** Words a failure better than its code's translation can. */
+  wordFailure?(failure: unknown): string | undefined;
+}
+
+/** The button of a form, under whatever kept it from being saved. */
+export function FormSubmit<Values extends FieldValues, Valid>({
+  form,
+  submitLabel,
+  submitDisabled,
+  wordFailure,
+}: SubmitProps<Values, Valid>): ReactNode {
+  const { t } = useTranslation();
+  const { isSubmitting } = useFormState({ control: form.control });
+  return (
+    <>
+      {form.failure ? <Note tone="danger" text={wordFailure?.(form.failure) ?? describeError(form.failure)} /> : null}
+      <Button
+        label={submitLabel ?? t("common.save")}
+        disabled={submitDisabled}
+        busy={isSubmitting}
+        onPress={() => form.submit()}
+      />
+    </>
+  );
+}
+
+/** A screen whose button stays in sight, above the keyboard too. `footer` adds to what is below it. */
+export function FormScreen<Values extends FieldValues, Valid>({
+  title,
+  actions,
+  width,
+  fill,
+  footer,
+  children,
+  ...submit
+}: SubmitProps<Values, Valid> & ScreenProps): ReactNode {
+  const { t } = useTranslation();
+  const { errors } = useFormState({ control: submit.form.control });
+  const buttons = (
+    <>
+      {Object.keys(errors).length > 0 && (
+        <AppText variant="smallStrong" color="danger" center>
+          {t("common.checkFields")}
+        </AppText>
+      )}
+      <FormSubmit {...submit} />
+      {footer}
+    </>
+  );
+  return (
+    <Screen title={title} actions={actions} width={width} fill={fill} footer={buttons}>
+      {children}
+    </Screen>
+  );
+}

@@ -1,0 +1,12 @@
+import { routeName, type InputOf, type Route } from "@waidkreis/contracts/routes/route";
+import { useAtomValue } from "jotai";
+import { outboxItemsAtom } from "../../atoms/outbox-atoms";
+import type { OutboxItem } from "../../services/outbox/outbox-item";
+
+export type Queued<R extends Route> = OutboxItem & { input: InputOf<R> };
+
+/** The user's outbox items for those routes, oldest first. A refused one has a `refusal`. */
+export function useQueued<R extends Route>(...routes: R[]): Queued<R>[] {
+  const names = routes.map(routeName);
+  return useAtomValue(outboxItemsAtom).filter((item): item is Queued<R> => names.includes(item.route));
+}

@@ -1,0 +1,45 @@
+import type { Browser, BrowserContext, BrowserContextOptions } from "@playwright/test";
+import { accountRoutes } from "@waidkreis/contracts/routes/account";
+import type { Person } from "@waidkreis/dev/server/people";
+
+/** A German phone on which that person has signed in, or with none a new install. */
+export async function deviceOf(
+  browser: Browser,
+  origin: string,
+  person: Person | undefined,
+  options: BrowserContextOptions = {},
+): Promise<BrowserContext> {
+  const me = await person?.attempt(accountRoutes.me);
+  const stored = person && me ? { "session-token": person.token, "session-user": me.body } : {};
+  const context = await browser.newContext({
+    baseURL: origin,
+    locale: "de-DE",
+    timezoneId: "Europe/Berlin",
+    viewport: { width: 390, height: 844 },
+    serviceWorkers: "block",
+    storageState: {
+      cookies: [],
+      origins: [{ origin, localStorage: Object.entries(stored).map(([name, value]) => ({ name, value })) }],
+    },
+    ...options,
+  });
+  await context.addCookies(
+    (me?.cookies ?? []).map(({ name, value, path }) => ({
+      name,
+      value,
+      path: String(path),
+      domain: new URL(origin).hostname,
+      httpOnly: true,
+    })),
+  );
+  return context;
+}
+
+// The browser's own lines about a refused or failed request, and Playwright's about the worker.
+const NOT_THE_APP = /^Failed to load resource|blocked by Playwright/;
+
+/** Collects what the app writes to the console, and what it throws. */
+export function watchConsole(context: BrowserContext, complaints: string[]): void {
+  context.on("weberror", (error) => complaints.push(error.error().stack ?? String(error.error())));
+  context.on("console", (line) => NOT_THE_APP.test(line.text()) || complaints.push(line.text()));
+}
