@@ -9,6 +9,7 @@ export type Worker = Pick<Runner, "stop">;
 interface Task {
   name: string;
   schedule?: string;
+  bulk?: boolean;
   run(payload: unknown): Promise<void>;
 }
 
@@ -19,13 +20,14 @@ export function migrateJobQueue(db: Database): Promise<void> {
   return runMigrations({ pgPool: db.$client, logger: silent });
 }
 
-export async function addJob(tx: Executor, name: string, payload: unknown, maxAttempts = 15): Promise<void> {
-  await tx.execute(
-    sql`select 1 from graphile_worker.add_job(${name}, ${JSON.stringify(payload)}::json, max_attempts => ${maxAttempts})`,
-  );
+export async function addJobs(tx: Executor, name: string, payloads: unknown[], maxAttempts = 15): Promise<void> {
+  if (payloads.length === 0) return;
+  const specs = payloads.map((payload) => ({ identifier: name, payload, max_attempts: maxAttempts }));
+  await tx.execute(sql`select count(*) from graphile_worker.add_jobs(array(
+    select json_populate_recordset(null::graphile_worker.job_spec, ${JSON.stringify(specs)}::json)))`);
 }
 
-export async function runWorker(db: Database, tasks: Task[], log: FastifyBaseLogger): Promise<Worker> {
+async function runLane(db: Database, tasks: Task[], log: FastifyBaseLogger): Promise<Worker> {
   const logged =
     (task: Task) =>
     (payload: unknown): Promise<void> =>
@@ -45,4 +47,11 @@ export async function runWorker(db: Database, tasks: Task[], log: FastifyBaseLog
   });
   runner.promise.catch((err: Error) => log.error({ err }, "job worker stopped"));
   return runner;
+}
+
+/** Bulk tasks get slots of their own, so that a thousand of them delay nothing else. */
+export async function runWorker(db: Database, tasks: Task[], log: FastifyBaseLogger): Promise<Worker> {
+  const lanes = [tasks.filter(({ bulk }) => !bulk), tasks.filter(({ bulk }) => bulk)];
+  const workers = await Promise.all(lanes.map((lane) => runLane(db, lane, log)));
+  return { stop: async () => void (await Promise.all(workers.map((worker) => worker.stop()))) };
 }

@@ -10,7 +10,7 @@ import {
 } from "../schemas/notices";
 import { route, type Refusals } from "./route";
 
-const mailStop = { path: "/push/mail-stop", access: "public", query: stopToken } as const;
+const mailStop = { path: "/push/mail-stop", access: "public", query: stopToken, serves: "text/html" } as const;
 
 export const noticeRoutes = {
   list: route({ method: "GET", path: "/notices", access: "member", query: pageQuery, response: listOf(notice) }),
@@ -38,9 +38,9 @@ export const noticeRoutes = {
     body: deviceToken,
     response: done,
   }),
-  /** Leads to the page that asks. It changes nothing, since mail scanners open links. */
-  openMailStop: route({ ...mailStop, method: "GET", serves: "text/html" }),
-  stopMails: route({ ...mailStop, method: "POST", response: done, outdates: ["me"] }),
+  /** The page that asks. It changes nothing, since mail scanners open links. */
+  openMailStop: route({ ...mailStop, method: "GET" }),
+  stopMails: route({ ...mailStop, method: "POST" }),
 };
 
 export const noticeRefusals = {

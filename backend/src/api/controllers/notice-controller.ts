@@ -1,16 +1,31 @@
 import { noticeRoutes } from "@waidkreis/contracts/routes/notices";
 import { iso } from "@waidkreis/contracts/rules/time";
-import type { Context } from "../../core/context";
+import type { FastifyReply } from "fastify";
+import type { Account, Context } from "../../core/context";
 import { pageOf } from "../../core/factories/list-factory";
+import { mailStopPage, type MailStopStep } from "../../core/factories/mail-stop-page-factory";
 import { Refusal } from "../../core/refusal";
 import { markRead, openWaitingRoom } from "../../core/services/inbox-service";
 import { listNotices } from "../../infrastructure/repositories/notice-repository";
 import { readCursor } from "../../infrastructure/repositories/paging";
-import { findUserIdByStopToken, saveDevice } from "../../infrastructure/repositories/push-repository";
+import { findUserByStopToken, saveDevice } from "../../infrastructure/repositories/push-repository";
 import { updateUser } from "../../infrastructure/repositories/user-repository";
 import type { Router } from "../router";
 
 const FORM_TYPES = ["application/x-www-form-urlencoded", "multipart/form-data"];
+
+function stopPage(reply: FastifyReply, user: Account | undefined, step: MailStopStep): string {
+  const { headers } = reply.request;
+  if (!user && !headers.accept?.includes("text/html")) throw new Refusal("stopLinkUnknown");
+  reply
+    .status(user ? 200 : 404)
+    .type("text/html; charset=utf-8")
+    .header("cache-control", "no-store");
+  return mailStopPage(
+    user?.language ?? (headers["accept-language"]?.startsWith("en") ? "en" : "de"),
+    user ? step : "unknown",
+  );
+}
 
 export function noticeController({ handle, app }: Router, context: Context): void {
   const { db } = context;
@@ -43,15 +58,15 @@ export function noticeController({ handle, app }: Router, context: Context): voi
     saveDevice(db, { ...body, userId: actor.id, registeredAt: iso(context.now()) }),
   );
 
-  handle(noticeRoutes.openMailStop, ({ query, reply }) =>
-    reply.redirect(`/stop-mails/${encodeURIComponent(query.token)}`),
+  handle(noticeRoutes.openMailStop, async ({ query, reply }) =>
+    stopPage(reply, await findUserByStopToken(db, query.token), "question"),
   );
 
-  // A mail program's own "unsubscribe" button posts a form (RFC 8058), in which nothing matters here.
+  // The page posts a form, and so does a mail program's own "unsubscribe" button (RFC 8058). Nothing in it matters.
   app.addContentTypeParser(FORM_TYPES, { parseAs: "buffer" }, (_request, _form, done) => done(null));
-  handle(noticeRoutes.stopMails, async ({ query }) => {
-    const userId = await findUserIdByStopToken(db, query.token);
-    if (!userId) throw new Refusal("stopLinkUnknown");
-    await updateUser(db, userId, { mailAlerts: false });
+  handle(noticeRoutes.stopMails, async ({ query, reply }) => {
+    const user = await findUserByStopToken(db, query.token);
+    if (user) await updateUser(db, user.id, { mailAlerts: false });
+    return stopPage(reply, user, "stopped");
   });
 }

@@ -4,7 +4,7 @@ import type { PushKind } from "@waidkreis/contracts/schemas/notices";
 import type { Mail } from "../../infrastructure/mail/mailer";
 import type { MailedAlert } from "../../infrastructure/repositories/notice-repository";
 
-const PAGE_OF: Record<PushKind, string> = { news: "news", document: "documents", venison: "board" };
+const PAGE_OF: Record<PushKind, string> = { news: "news/posts", document: "more/documents", venison: "board/entries" };
 
 const WORDS = {
   de: {
@@ -25,18 +25,19 @@ const WORDS = {
 
 export function alertMail(publicUrl: string, alert: MailedAlert, token: string): Mail {
   const words = WORDS[alert.language];
+  const stopLink = `${publicUrl}/api${urlOf(noticeRoutes.stopMails, { query: { token } })}`;
   const paragraphs = [
     `${alert.groupName} · ${words[alert.kind]}`,
     alert.title,
     `${words.open}\n${publicUrl}/${PAGE_OF[alert.kind]}/${alert.targetId}`,
-    `${words.stop}\n${publicUrl}/stop-mails/${token}`,
+    `${words.stop}\n${stopLink}`,
   ];
   return {
     to: alert.email,
     subject: `${words[alert.kind]}: ${alert.title}`.replace(/\s+/g, " "),
     text: `${paragraphs.join("\n\n")}\n`,
     headers: {
-      "List-Unsubscribe": `<${publicUrl}/api${urlOf(noticeRoutes.stopMails, { query: { token } })}>`,
+      "List-Unsubscribe": `<${stopLink}>`,
       "List-Unsubscribe-Post": "List-Unsubscribe=One-Click",
       "Auto-Submitted": "auto-generated",
     },

@@ -1,5 +1,5 @@
 import type { Executor } from "../../infrastructure/database";
-import { addJob } from "../../infrastructure/job-queue";
+import { addJobs } from "../../infrastructure/job-queue";
 import type { Context } from "../context";
 
 export interface Job<Payload = never> {
@@ -9,9 +9,11 @@ export interface Job<Payload = never> {
   maxAttempts?: number;
   /** A crontab pattern, for a job that runs by the clock. */
   schedule?: string;
+  /** Comes in large numbers, and may wait. */
+  bulk?: boolean;
 }
 
-/** Queues the job in the caller's transaction: it runs only if that commits, and cannot undo it. */
-export function enqueue<Payload>(tx: Executor, job: Job<Payload>, payload: Payload): Promise<void> {
-  return addJob(tx, job.name, payload, job.maxAttempts);
+/** Queues the job, once for each payload, in the caller's transaction: it runs only if that commits, and cannot undo it. */
+export function enqueue<Payload>(tx: Executor, job: Job<Payload>, ...payloads: Payload[]): Promise<void> {
+  return addJobs(tx, job.name, payloads, job.maxAttempts);
 }

@@ -19,6 +19,7 @@ import { enqueue, type Job } from "./job";
 const mailAlert: Job<{ noticeId: string }> = {
   name: "mail_alert",
   maxAttempts: 12,
+  bulk: true,
   async run({ db, mailer, settings }, { noticeId }) {
     const alert = await findAlertToMail(db, noticeId);
     if (!alert) return;
@@ -34,7 +35,7 @@ export const fanOutPush: Job<{ messageId: string; leftOut: string[] }> = {
       if (!group) return;
       const createdAt = iso(now());
       const toMail = await deliverToFollowers(tx, { ...push, createdAt, day: dayOf(createdAt, group.timeZone) });
-      for (const noticeId of toMail) await enqueue(tx, mailAlert, { noticeId });
+      await enqueue(tx, mailAlert, ...toMail.map((noticeId) => ({ noticeId })));
       await wake(tx, [group.groupId]);
     }),
 };

@@ -1,5 +1,6 @@
 import { eq, lt } from "drizzle-orm";
 import { only, type Executor } from "../database";
+import { users, type UserRow } from "../schema/accounts";
 import { mailStopTokens, pushCounts, pushDevices } from "../schema/notices";
 
 /** A device belongs to whoever signed in on it last. */
@@ -26,7 +27,11 @@ export async function ensureStopToken(db: Executor, userId: string, offered: str
   ).token;
 }
 
-export async function findUserIdByStopToken(db: Executor, token: string): Promise<string | undefined> {
-  const [row] = await db.select().from(mailStopTokens).where(eq(mailStopTokens.token, token));
-  return row?.userId;
+export async function findUserByStopToken(db: Executor, token: string): Promise<UserRow | undefined> {
+  const [row] = await db
+    .select()
+    .from(mailStopTokens)
+    .innerJoin(users, eq(users.id, mailStopTokens.userId))
+    .where(eq(mailStopTokens.token, token));
+  return row?.users;
 }
