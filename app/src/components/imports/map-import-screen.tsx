@@ -1,0 +1,59 @@
+import { importRoutes } from "@waidkreis/contracts/routes/imports";
+import type { FacilityType } from "@waidkreis/contracts/schemas/facilities";
+import type { MapPreview } from "@waidkreis/contracts/schemas/imports";
+import { useMemo, useState, type ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { notify } from "../../atoms/feedback-atoms";
+import { useFormat } from "../../hooks/common/use-format";
+import { send } from "../../hooks/data/write";
+import { useTicks } from "../../hooks/imports/use-ticks";
+import { useNavigate } from "../../hooks/routing/use-navigate";
+import { dotted } from "../../utils/format";
+import { ImportFlow, type ReadFile } from "./import-flow";
+import { ImportReview } from "./import-review";
+
+export function MapImportScreen(): ReactNode {
+  return <ImportFlow kind="map" route={importRoutes.previewMap} Review={MapReview} />;
+}
+
+function MapReview(file: ReadFile<MapPreview>): ReactNode {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { back } = useNavigate();
+  const ticks = useTicks();
+  const [usualType] = useState<FacilityType>("hide");
+  const { territories, facilities } = file.preview;
+  const selection = useMemo(
+    () => ({
+      territories: territories.filter(ticks.isTicked),
+      facilities: facilities.filter(ticks.isTicked).map((place) => ({ ...place, type: place.type ?? usualType })),
+    }),
+    [territories, facilities, ticks, usualType],
+  );
+
+  const lists = [
+    {
+      title: t("imports.map.territories"),
+      offers: territories.map((item) => ({
+        item,
+        label: item.name,
+        hint: dotted(
+          `${format.number(item.hectares)} ha`,
+          item.holes.length > 0 && t("imports.map.holes", { count: item.holes.length }),
+        ),
+      })),
+    },
+    {
+      title: t("imports.map.facilities"),
+      offers: facilities.map((item) => ({ item, label: item.name, hint: "" })),
+    },
+  ];
+
+  async function save(): Promise<void> {
+    const { added } = await send(importRoutes.saveMap, { body: selection });
+    notify(t("imports.map.saved", { count: added }));
+    back();
+  }
+
+  return <ImportReview file={file} lists={lists} ticks={ticks} onSave={save} />;
+}
