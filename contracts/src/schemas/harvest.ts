@@ -4,6 +4,7 @@ import { isSeason } from "../rules/season";
 import { ANY_CLASS, classesOf, GAME_SPECIES } from "../rules/species";
 import { LIGHTS } from "../rules/traffic-light";
 import { bodyText, changesOf, id, instant, latitude, longitude, pageQuery, text, title } from "./common";
+import { orEmpty } from "./or-empty";
 
 const season = text().refine(isSeason, "season");
 const species = z.enum(GAME_SPECIES);
@@ -21,13 +22,13 @@ export const harvestFacts = z.object({
   at: instant,
   lat: latitude.nullable().default(null),
   lng: longitude.nullable().default(null),
-  remark: bodyText.default(""),
+  remark: orEmpty(bodyText),
   count: z.int().min(1).max(HARVEST_LIMITS.heads).default(1),
   territoryId: id.nullable().default(null),
   /** Empty when the author shot or found it. */
-  shooterName: text().default(""),
+  shooterName: orEmpty(text()),
   weightKg: z.number().positive().max(HARVEST_LIMITS.weightKg).nullable().default(null),
-  tagNumber: text().default(""),
+  tagNumber: orEmpty(text()),
   roadKill: z.boolean().default(false),
 });
 
@@ -39,7 +40,9 @@ export const newHarvestReport = harvestFacts.extend({
 
 export const harvestChanges = changesOf(harvestFacts);
 
-export const harvestReport = harvestFacts.extend({
+const storedFacts = harvestFacts.extend({ remark: z.string(), shooterName: z.string(), tagNumber: z.string() });
+
+export const harvestReport = storedFacts.extend({
   id,
   groupId: id,
   /** Both are null once the author's account is deleted. */
@@ -56,8 +59,8 @@ export const harvestRevision = z.object({
   id: z.int(),
   action: z.enum(["corrected", "booked", "dismissed", "voided"]),
   userName: z.string().nullable(),
-  before: harvestChanges,
-  after: harvestChanges,
+  before: changesOf(storedFacts),
+  after: changesOf(storedFacts),
   createdAt: instant,
 });
 
