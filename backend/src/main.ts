@@ -1,20 +1,34 @@
+import { legalPage } from "@waidkreis/contracts/schemas/operations";
+import type { FastifyInstance } from "fastify";
 import { existsSync } from "node:fs";
 import { openFileStore } from "./infrastructure/files/open-file-store";
+import { readLegalText } from "./infrastructure/legal-texts";
 import { smtpMailer } from "./infrastructure/mail/smtp-mailer";
 import { WEB_BUILD_DIR } from "./paths";
 import { createServer } from "./server";
-import { readSettings, SettingError } from "./settings";
+import { readSettings, SettingError, unusable } from "./settings";
+
+const GRACE_MS = 20_000;
+
+/** Lets running requests and jobs finish. A transfer that outlasts the grace is cut, and its client tries again. */
+function shutDown(app: FastifyInstance): void {
+  setInterval(() => app.server.closeIdleConnections(), 100).unref();
+  setTimeout(() => app.server.closeAllConnections(), GRACE_MS).unref();
+  void app.close();
+}
 
 try {
   const settings = readSettings(process.env);
+  for (const page of legalPage.options)
+    await readLegalText(settings.LEGAL_DIR, page, "de").catch(unusable("LEGAL_DIR"));
   const { app } = await createServer({
     settings,
     mailer: smtpMailer(settings.SMTP_URL, settings.MAIL_FROM),
-    files: await openFileStore(settings),
+    files: await openFileStore(settings).catch(unusable(settings.S3_URL ? "S3_URL" : "MEDIA_DIR")),
     webDir: existsSync(WEB_BUILD_DIR) ? WEB_BUILD_DIR : undefined,
   });
-  for (const signal of ["SIGINT", "SIGTERM"]) process.once(signal, () => void app.close());
-  await app.listen({ port: settings.PORT, host: settings.HOST });
+  for (const signal of ["SIGINT", "SIGTERM"]) process.once(signal, () => shutDown(app));
+  await app.listen({ port: settings.PORT, host: settings.HOST }).catch(unusable("PORT or HOST"));
 } catch (error) {
   if (!(error instanceof SettingError)) throw error;
   console.error(error.message);

@@ -8,6 +8,8 @@ export interface ScreenEntry<Params> {
   Component(params: Params): ReactNode;
   /** "newcomer" is someone signed in who has neither a group nor a business yet. */
   access: Access | "newcomer";
+  /** Hides the tabs while the screen is in front. */
+  immersive?: boolean;
 }
 
 export function screen<Params = object>(

@@ -1,4 +1,5 @@
 import type { BottomTabBarProps } from "@react-navigation/bottom-tabs";
+import { getFocusedRouteNameFromRoute } from "@react-navigation/native";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
@@ -10,6 +11,7 @@ import { SPACE } from "../constants/theme";
 import { useColors } from "../hooks/common/use-colors";
 import { useDesk } from "../hooks/common/use-desk";
 import { useMoreCount } from "../hooks/home/use-more-count";
+import { screens, type ScreenName } from "./screens";
 import { TAB_ROOTS, TABS } from "./tabs";
 
 /** The bar below the screens, or on a desk the rail beside them. */
@@ -18,6 +20,9 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
   const colors = useColors();
   const desk = useDesk();
   const moreCount = useMoreCount();
+  const tab = state.routes[state.index];
+  const inFront = tab && (getFocusedRouteNameFromRoute(tab) as ScreenName | undefined);
+  if (inFront && screens[inFront].immersive) return null;
 
   function press(index: number): void {
     const { key, name } = state.routes[index] ?? {};

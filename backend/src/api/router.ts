@@ -1,12 +1,15 @@
 import rateLimit from "@fastify/rate-limit";
 import type { Access, AnswerOf, ParsedOf, Route } from "@waidkreis/contracts/routes/route";
 import { accessRefusal } from "@waidkreis/contracts/rules/access";
+import { LIMITS } from "@waidkreis/contracts/rules/limits";
 import { problemKey, problemsByField } from "@waidkreis/contracts/schemas/problems";
 import type { FastifyInstance, FastifyReply, FastifyRequest } from "fastify";
 import type * as z from "zod";
 import type { Account, Actor, Context } from "../core/context";
 import { invalid, Refusal } from "../core/refusal";
 import { authenticate } from "./authentication";
+import { API_HEADERS } from "./content-policy";
+import { sendJson } from "./json-answer";
 
 declare module "fastify" {
   interface FastifyRequest {
@@ -46,21 +49,23 @@ export async function mountRoutes(root: FastifyInstance, context: Context, contr
   const limit = context.settings.RATE_LIMIT_PER_MINUTE;
   await root.register(rateLimit, { global: false });
   const countRequest = root.createRateLimit({
-    max: limit,
+    // A whole meeting may share one network address.
+    max: ({ account }) => (account ? limit : Math.max(limit, LIMITS.publicRequestsPerMinute)),
     timeWindow: 60_000,
-    keyGenerator: ({ account }) => account?.id ?? "",
+    keyGenerator: (request) => request.account?.id ?? request.ip,
   });
   root.decorateRequest("account");
 
   // Runs before the body is read, so that a stranger's upload costs nothing.
   async function admit(route: Route, request: FastifyRequest, reply: FastifyReply): Promise<void> {
-    request.account = await authenticate(context, request, route);
+    reply.headers(API_HEADERS);
+    if (route.access !== "public") request.account = await authenticate(context, request, route);
     const refusal = accessRefusal(route.access, request.account);
     if (refusal) throw new Refusal(refusal);
     const usage = await countRequest(request);
     if (!usage.isAllowed && usage.isExceeded) {
       reply.header("retry-after", usage.ttlInSeconds);
-      throw new Refusal("tooManyRequests", { limit });
+      throw new Refusal("tooManyRequests", { limit: usage.max });
     }
   }
 
@@ -69,7 +74,7 @@ export async function mountRoutes(root: FastifyInstance, context: Context, contr
       app.route({
         method: route.method,
         url: route.path,
-        onRequest: route.access === "public" ? [] : (request, reply) => admit(route, request, reply),
+        onRequest: (request, reply) => admit(route, request, reply),
         handler: async (request, reply) => {
           const call = {
             params: parse(route.params, request.params),
@@ -79,7 +84,8 @@ export async function mountRoutes(root: FastifyInstance, context: Context, contr
             request,
             reply,
           };
-          return (await handler(call as Call<typeof route>)) ?? (route.response ? { ok: true } : reply);
+          const answer = await handler(call as Call<typeof route>);
+          return route.response ? sendJson(request, reply, answer ?? { ok: true }) : (answer ?? reply);
         },
       });
     };

@@ -15,13 +15,34 @@ export function openDatabase(url: string, poolSize: number, onLostConnection: (e
   // Without these listeners a cut connection, idle or in use, would end the process.
   pool.on("error", onLostConnection);
   pool.on("connect", (client) => client.on("error", onLostConnection));
-  return drizzle({ client: pool, casing: "snake_case" });
+  return Object.assign(drizzle({ client: pool, casing: "snake_case" }), { transaction: transactionOn(pool) });
+}
+
+/** For a pooled connection, or a transaction on one: the executor that lasts as long as that connection. */
+const lasting = new WeakMap<pg.PoolClient | Executor, NodePgDatabase>();
+
+// Drizzle makes a new executor for each transaction, which would have every statement in it built anew.
+function transactionOn(pool: pg.Pool): Database["transaction"] {
+  return async (work, config) => {
+    const client = await pool.connect();
+    const connection = lasting.get(client) ?? drizzle({ client, casing: "snake_case" });
+    lasting.set(client, connection);
+    try {
+      return await connection.transaction((tx) => {
+        lasting.set(tx, connection);
+        return work(tx);
+      }, config);
+    } finally {
+      client.release();
+    }
+  };
 }
 
 /** Builds a hot statement once instead of on every call. */
 export function prepared<Statement>(build: (db: Executor) => Statement): (db: Executor) => Statement {
   const statements = new WeakMap<Executor, Statement>();
-  return (db) => {
+  return (executor) => {
+    const db = lasting.get(executor) ?? executor;
     const statement = statements.get(db) ?? build(db);
     statements.set(db, statement);
     return statement;

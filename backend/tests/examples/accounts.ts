@@ -15,6 +15,7 @@ export default async function accounts({ group, addMember }) {
     [groupRoutes.join, { body: { displayName, inviteCode: group.inviteCode } }],
     [groupRoutes.update, { body: { name: "Hegering Eichengrund", timeZone: "Europe/Berlin", seasonStartMonth: 4 } }],
     [memberRoutes.update, { params: { id }, body: { status: "active" } }],
+    [memberRoutes.get, { params: { id } }],
     [memberRoutes.decline, { params: { id } }],
     [memberRoutes.approve, { body: { ids: [id] } }],
     [memberRoutes.invite, { body: { items: [{ email: "gast@waidkreis.test", name: displayName }] } }],

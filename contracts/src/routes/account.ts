@@ -23,6 +23,7 @@ export const accountRoutes = {
     response: user,
     outdates: ["members"],
   }),
+  export: route({ method: "GET", path: "/me/export.zip", access: "account", serves: "application/zip" }),
   remove: route({ method: "DELETE", path: "/me", access: "account", response: done }),
   becomeAdvertiser: route({
     method: "POST",

@@ -26,6 +26,7 @@ export const groupRoutes = {
     response: group,
     outdates: ["me", "harvest", "events"],
   }),
+  export: route({ method: "GET", path: "/group/export.zip", access: "admin", serves: "application/zip" }),
   replaceCode: route({ method: "POST", path: "/group/invite-code", access: "admin", response: group, outdates }),
 };
 

@@ -26,6 +26,7 @@ export const LIMITS = {
   sessionDays: 180,
   wrongInviteCodesPerHour: 10,
   requestsPerMinute: 1_200,
+  publicRequestsPerMinute: 6_000,
   pushesPerDay: 3,
   clockToleranceMinutes: 5,
   timeoutSeconds: 15,

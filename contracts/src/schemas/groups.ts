@@ -30,5 +30,6 @@ export const joinRequest = z
 
 export type Group = z.infer<typeof group>;
 export type GroupSummary = z.infer<typeof groupSummary>;
+export type GroupChanges = z.infer<typeof groupChanges>;
 export type NewGroup = z.infer<typeof newGroup>;
 export type JoinRequest = z.infer<typeof joinRequest>;

@@ -1,6 +1,7 @@
 import { accountRoutes } from "@waidkreis/contracts/routes/account";
 import type { Context } from "../../core/context";
 import { becomeAdvertiser, deleteAccount, describeUser } from "../../core/services/account-service";
+import { exportAccount } from "../../core/services/export-service";
 import { endSession } from "../../core/services/session-service";
 import { requestLink, signIn } from "../../core/services/sign-in-service";
 import { updateUser } from "../../infrastructure/repositories/user-repository";
@@ -30,6 +31,10 @@ export function accountController({ handle }: Router, context: Context): void {
     await updateUser(context.db, actor.id, body);
     return describeUser(context, actor.id);
   });
+
+  handle(accountRoutes.export, async ({ actor, reply }) =>
+    reply.type("application/zip").send(await exportAccount(context, actor)),
+  );
 
   handle(accountRoutes.remove, async ({ actor, reply }) => {
     await deleteAccount(context, actor);

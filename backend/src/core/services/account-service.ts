@@ -10,8 +10,12 @@ import {
 import type { Account, Context } from "../context";
 import { userResponse } from "../factories/user-factory";
 import { found, Refusal } from "../refusal";
+import { removeFilesOfGroup, removeFilesOfUser } from "./attachment-service";
 import { mayFoundGroup } from "./group-service";
 import { isActiveAdmin, lockMembership } from "./member-service";
+import { removeNewsOfUser } from "./news-service";
+import { withdrawNotices } from "./notice-service";
+import { removePostsOfUser } from "./post-service";
 
 export async function describeUser({ db, settings }: Context, userId: string): Promise<User> {
   const { user, group } = found(await findUserWithGroup(db, userId));
@@ -30,10 +34,17 @@ export function deleteAccount({ db }: Context, { id, groupId }: Account): Promis
   return db.transaction(async (tx) => {
     if (groupId) await lockMembership(tx, groupId);
     const user = found(await lockUser(tx, id));
-    if (groupId && isActiveAdmin(user)) {
-      const others = await countOtherActive(tx, groupId, id);
-      if (others.admins === 0 && others.members > 0) throw new Refusal("lastAdmin");
-      if (others.admins === 0) await deleteGroup(tx, groupId);
+    const others = groupId && isActiveAdmin(user) ? await countOtherActive(tx, groupId, id) : undefined;
+    const isLastAdmin = others?.admins === 0;
+    if (isLastAdmin && others.members > 0) throw new Refusal("lastAdmin");
+
+    await removePostsOfUser(tx, id);
+    await removeNewsOfUser(tx, id);
+    await removeFilesOfUser(tx, id);
+    await withdrawNotices(tx, [id]);
+    if (groupId && isLastAdmin) {
+      await removeFilesOfGroup(tx, groupId);
+      await deleteGroup(tx, groupId);
     }
     await deleteUser(tx, user);
   });

@@ -1,5 +1,5 @@
 import { INVITE_ALPHABET, INVITE_LENGTH } from "@waidkreis/contracts/rules/invite-code";
-import type { Group, NewGroup } from "@waidkreis/contracts/schemas/groups";
+import type { Group, GroupChanges, NewGroup } from "@waidkreis/contracts/schemas/groups";
 import { lock, type Executor } from "../../infrastructure/database";
 import {
   anyGroupExists,
@@ -13,6 +13,7 @@ import type { Account, Actor, Context } from "../context";
 import { found, Refusal } from "../refusal";
 import { newCode } from "../secrets";
 import { createOnce } from "./create-once";
+import { realignSeasons } from "./tally-service";
 
 function newInviteCode(): string {
   return newCode(INVITE_ALPHABET, INVITE_LENGTH);
@@ -40,6 +41,14 @@ export function foundGroup(
       await updateUser(tx, user.id, { displayName, groupId, role: "admin", status: "active" });
       return group;
     },
+  });
+}
+
+export function changeGroup({ db }: Context, { groupId }: Actor, changes: GroupChanges): Promise<Group> {
+  return db.transaction(async (tx) => {
+    const group = await updateGroup(tx, groupId, changes);
+    await realignSeasons(tx, groupId);
+    return group;
   });
 }
 

@@ -4,9 +4,10 @@ import { HOUR_MS, iso, millis } from "@waidkreis/contracts/rules/time";
 import type { GroupSummary, JoinRequest } from "@waidkreis/contracts/schemas/groups";
 import { findGroup, findGroupByCode, listGroupSummaries } from "../../infrastructure/repositories/group-repository";
 import { countWrongCodes, insertWrongCode } from "../../infrastructure/repositories/invitation-repository";
-import { lockUser, UNPLACED, updateUser } from "../../infrastructure/repositories/user-repository";
+import { listAdminIds, lockUser, UNPLACED, updateUser } from "../../infrastructure/repositories/user-repository";
 import type { Account, Context } from "../context";
 import { found, Refusal } from "../refusal";
+import { tell, withdrawNotices } from "./notice-service";
 
 export async function searchGroups({ db }: Context, search: string): Promise<GroupSummary[]> {
   const groups = await listGroupSummaries(db);
@@ -36,6 +37,12 @@ export async function joinGroup(
     if (user.groupId === group.id) return true;
     if (user.groupId || user.role === "advertiser") throw new Refusal("alreadyPlaced");
     await updateUser(tx, user.id, { displayName, groupId: group.id, role: "member", status: "pending" });
+    await tell(tx, await listAdminIds(tx, group.id), {
+      groupId: group.id,
+      kind: "joinRequest",
+      targetId: user.id,
+      title: displayName,
+    });
     return true;
   });
   // Refused only after the commit, because a wrong code must stay counted.
@@ -46,5 +53,6 @@ export function withdrawRequest({ db }: Context, account: Account): Promise<void
   return db.transaction(async (tx) => {
     if (found(await lockUser(tx, account.id)).status !== "pending") throw new Refusal("notPending");
     await updateUser(tx, account.id, UNPLACED);
+    await withdrawNotices(tx, [account.id]);
   });
 }

@@ -1,5 +1,7 @@
+import { accessRefusal } from "@waidkreis/contracts/rules/access";
 import type { Member, MemberChanges } from "@waidkreis/contracts/schemas/members";
 import { lock, type Executor } from "../../infrastructure/database";
+import { findGroup } from "../../infrastructure/repositories/group-repository";
 import {
   activatePending,
   countOtherActive,
@@ -10,6 +12,8 @@ import {
 } from "../../infrastructure/repositories/user-repository";
 import type { Actor, Context } from "../context";
 import { found, Refusal } from "../refusal";
+import { cancelReservationsOfUser } from "./cancellation-service";
+import { tell, withdrawNotices } from "./notice-service";
 
 export function isActiveAdmin({ role, status }: Pick<Member, "role" | "status">): boolean {
   return role === "admin" && status === "active";
@@ -18,6 +22,16 @@ export function isActiveAdmin({ role, status }: Pick<Member, "role" | "status">)
 /** Keeps two admins from demoting each other at the same moment. */
 export function lockMembership(tx: Executor, groupId: string): Promise<void> {
   return lock(tx, `members:${groupId}`);
+}
+
+async function welcome(tx: Executor, groupId: string, userIds: string[]): Promise<void> {
+  await withdrawNotices(tx, userIds);
+  await tell(tx, userIds, {
+    groupId,
+    kind: "approved",
+    targetId: groupId,
+    title: found(await findGroup(tx, groupId)).name,
+  });
 }
 
 export function changeMember(context: Context, actor: Actor, id: string, changes: MemberChanges): Promise<Member> {
@@ -33,6 +47,9 @@ export function changeMember(context: Context, actor: Actor, id: string, changes
       throw new Refusal("lastAdmin");
     }
     await updateUser(tx, id, changes);
+    if (before.status === "pending" && after.status === "active") await welcome(tx, actor.groupId, [id]);
+    if (after.status === "blocked") await withdrawNotices(tx, [id]);
+    if (accessRefusal("member", after)) await cancelReservationsOfUser(tx, id, context.now());
     return after;
   });
 }
@@ -41,7 +58,7 @@ export function approveMembers(context: Context, actor: Actor, ids: string[]): P
   return context.db.transaction(async (tx) => {
     const known = new Set((await listMembers(tx, actor.groupId)).map(({ id }) => id));
     if (!ids.every((id) => known.has(id))) throw new Refusal("notFound");
-    await activatePending(tx, actor.groupId, ids);
+    await welcome(tx, actor.groupId, await activatePending(tx, actor.groupId, ids));
   });
 }
 
@@ -50,5 +67,6 @@ export function declineMember({ db }: Context, actor: Actor, id: string): Promis
   return db.transaction(async (tx) => {
     if (found(await lockMember(tx, actor.groupId, id)).status !== "pending") throw new Refusal("notPending");
     await updateUser(tx, id, UNPLACED);
+    await withdrawNotices(tx, [id]);
   });
 }
