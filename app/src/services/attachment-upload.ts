@@ -1,18 +1,22 @@
 import { mediaRoutes } from "@waidkreis/contracts/routes/media";
-import { ApiError } from "../api/api-error";
 import { upload, type TransferOptions } from "../api/client";
-import type { Attachment, KeptFile } from "./attachment";
-import { appendKeptFile } from "./kept-files";
+import type { Attachment, FileSource } from "./attachment";
+import { formPart } from "./device-folder";
+import { openKeptFile } from "./kept-files";
 
-/** A multipart body with one kept file in each named field. */
-export async function formOf(files: Record<string, KeptFile | undefined>): Promise<FormData> {
+/** A multipart body with one file in each named field. The files' names stay on the device. */
+export async function formOf(files: Record<string, FileSource | undefined>): Promise<FormData> {
   const form = new FormData();
   for (const [field, file] of Object.entries(files)) {
-    if (file && !(await appendKeptFile(form, field, file))) throw new ApiError({ status: 400, code: "fileLost" });
+    if (file) form.append(field, await formPart(file.uri, file.mimeType));
   }
   return form;
 }
 
 export async function uploadAttachment({ file, poster }: Attachment, options?: TransferOptions): Promise<string> {
-  return (await upload(mediaRoutes.upload, {}, await formOf({ file, poster }), options)).key;
+  const form = await formOf({
+    file: file && (await openKeptFile(file)),
+    poster: poster && (await openKeptFile(poster)),
+  });
+  return (await upload(mediaRoutes.upload, {}, form, options)).key;
 }

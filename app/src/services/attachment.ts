@@ -1,5 +1,7 @@
 import { DAY_MS } from "@waidkreis/contracts/rules/time";
+import type { MediaKind } from "@waidkreis/contracts/schemas/media";
 import { randomUUID } from "expo-crypto";
+import * as z from "zod";
 
 /** A file copied into the app's own storage, where the system does not purge it. */
 export interface KeptFile {
@@ -19,10 +21,24 @@ export interface FileSource extends Omit<KeptFile, "storedAs"> {
  */
 export interface Attachment {
   key: string;
-  kind: "image" | "video" | "pdf";
+  kind: MediaKind;
   name: string;
   file?: KeptFile;
   poster?: KeptFile;
+  /** It was picked, and is still being shrunk or compressed. */
+  preparing?: boolean;
+}
+
+export const attachmentList = z
+  .array(z.custom<Attachment>())
+  .refine((attachments) => !attachments.some(({ preparing }) => preparing), "filePreparing");
+
+export function attachmentsOf(keys: string[], kind: MediaKind = "image"): Attachment[] {
+  return keys.map((key) => ({ key, kind, name: "" }));
+}
+
+export function keysOf(attachments: Attachment[]): string[] {
+  return attachments.map(({ key }) => key);
 }
 
 export function newKeptFile({ name, mimeType }: FileSource): KeptFile {

@@ -1,0 +1,22 @@
+import { Directory, File, Paths } from "expo-file-system";
+import { shareAsync } from "expo-sharing";
+
+/** The bytes or text themselves, or a file on the device. */
+export type FileContent = ArrayBuffer | string | { uri: string };
+
+export function hasShareSheet(): boolean {
+  return true;
+}
+
+/** Opens the share sheet. The other app shows the file's name, so the content is put under that name first. */
+export async function handOver(content: FileContent, name: string, mimeType: string): Promise<void> {
+  // Android's sheet closes before the other app has read the file, so it is cleared away on the next call.
+  const folder = new Directory(Paths.cache, "shared");
+  if (folder.exists) folder.delete();
+  folder.create();
+  const file = new File(folder, name);
+  if (typeof content === "string") file.write(content);
+  else if ("uri" in content) await new File(content.uri).copy(file);
+  else file.write(new Uint8Array(content));
+  await shareAsync(file.uri, { mimeType, dialogTitle: name });
+}
