@@ -22,7 +22,7 @@ export const facilityRoutes = {
     record: facility,
     create: newFacility,
     update: facilityChanges,
-    outdates: ["reservations", "events", "defects"],
+    outdates: ["reservations", "events", "defects", "checklist"],
   }),
   listDefects: route({ method: "GET", path: "/defects", access: "member", response: listOf(defect) }),
   reportDefect: route({ ...defectWrite, method: "POST", path: "/defects", body: newDefect, response: defect }),

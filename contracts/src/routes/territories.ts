@@ -9,7 +9,7 @@ export const territoryRoutes = {
     record: territory,
     create: newTerritory,
     update: territoryChanges,
-    outdates: ["feed", "advert-reviews", "harvest"],
+    outdates: ["feed", "advert-reviews", "harvest", "checklist"],
   }),
 };
 

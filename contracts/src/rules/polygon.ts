@@ -16,6 +16,7 @@ interface WeightedPoint extends Point {
 export type ShapeProblem = "tooFewPoints" | `tooManyPoints:${number}` | "edgesCross" | "noArea" | "strayHole";
 
 const SQUARE_METRES_PER_HECTARE = 10_000;
+const ECCENTRICITY_SQUARED = 0.00669438;
 /** About a square metre. */
 const LEAST_SQUARE_DEGREES = 1e-10;
 
@@ -26,9 +27,12 @@ export function withoutRepeats(ring: Point[]): Point[] {
     .map(([from]) => from);
 }
 
+/** geolib measures on a sphere. Scaled to the WGS 84 ellipsoid, the figure matches a surveyor's. */
 export function hectaresOf({ polygon, holes }: Shape): number {
   const area = holes.reduce((rest, hole) => rest - getAreaOfPolygon(hole), getAreaOfPolygon(polygon));
-  return area / SQUARE_METRES_PER_HECTARE;
+  const sine = Math.sin(((polygon[0]?.lat ?? 0) * Math.PI) / 180);
+  const ellipsoid = (1 - ECCENTRICITY_SQUARED) / (1 - ECCENTRICITY_SQUARED * sine ** 2) ** 2;
+  return (area * ellipsoid) / SQUARE_METRES_PER_HECTARE;
 }
 
 function totalWeight(points: WeightedPoint[]): number {
@@ -49,6 +53,11 @@ function fanOf(ring: Point[]): WeightedPoint[] {
     lng: (hub.lng + from.lng + to.lng) / 3,
     weight: ((from.lng - hub.lng) * (to.lat - hub.lat) - (to.lng - hub.lng) * (from.lat - hub.lat)) / 2,
   }));
+}
+
+export function wound(ring: Point[], way: "clockwise" | "anticlockwise"): Point[] {
+  const isClockwise = totalWeight(fanOf(ring)) < 0;
+  return isClockwise === (way === "clockwise") ? ring : [...ring].reverse();
 }
 
 /** The centre of mass of a valid shape. Unlike the mean of its points, it ignores how densely a side was surveyed. */

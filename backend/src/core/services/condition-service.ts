@@ -8,9 +8,12 @@ import {
   refreshCheckedOn,
 } from "../../infrastructure/repositories/condition-repository";
 import { facilityRecords } from "../../infrastructure/repositories/facility-repository";
+import { listAdminIds } from "../../infrastructure/repositories/user-repository";
 import type { Actor, Context } from "../context";
 import { found, invalid, Refusal } from "../refusal";
+import { attachFiles, releaseFiles } from "./attachment-service";
 import { createOnce } from "./create-once";
+import { tell } from "./notice-service";
 
 export function reportDefect(context: Context, actor: Actor, fields: NewDefect): Promise<Defect> {
   const { groupId } = actor;
@@ -19,9 +22,12 @@ export function reportDefect(context: Context, actor: Actor, fields: NewDefect):
     id: fields.id,
     find: async (tx, id) => (await listDefects(tx, groupId)).find((defect) => defect.id === id),
     async create(tx, id) {
-      found(await facilityRecords.lock(tx, groupId, fields.facilityId));
+      const facility = found(await facilityRecords.lock(tx, groupId, fields.facilityId));
       const defect = { ...fields, id, userId: actor.id, createdAt: iso(context.now()) };
       await defectRecords.insert(tx, { ...defect, groupId });
+      await attachFiles(tx, actor, { kind: "defect", id }, fields.photoKeys);
+      const admins = (await listAdminIds(tx, groupId)).filter((adminId) => adminId !== actor.id);
+      await tell(tx, admins, { groupId, kind: "defectReported", targetId: facility.id, title: facility.name });
       return { ...defect, authorName: actor.displayName };
     },
   });
@@ -32,6 +38,7 @@ export function clearDefect({ db }: Context, actor: Actor, id: string): Promise<
   return db.transaction(async (tx) => {
     const { userId } = found(await defectRecords.remove(tx, actor.groupId, id));
     if (actor.role !== "admin" && userId !== actor.id) throw new Refusal("notAllowed");
+    await releaseFiles(tx, [id]);
   });
 }
 

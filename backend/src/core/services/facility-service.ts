@@ -1,8 +1,11 @@
 import type { Facility, FacilityChanges, NewFacility } from "@waidkreis/contracts/schemas/facilities";
 import { only } from "../../infrastructure/database";
+import { deleteDefectsOf } from "../../infrastructure/repositories/condition-repository";
 import { facilityRecords, insertFacilities } from "../../infrastructure/repositories/facility-repository";
 import type { Actor, Context } from "../context";
 import { found } from "../refusal";
+import { attachFiles, releaseFiles } from "./attachment-service";
+import { cancelReservationsOfFacility } from "./cancellation-service";
 import { createOnce } from "./create-once";
 
 export function createFacility(context: Context, actor: Actor, fields: NewFacility): Promise<Facility> {
@@ -11,6 +14,7 @@ export function createFacility(context: Context, actor: Actor, fields: NewFacili
     id: fields.id,
     find: (tx, id) => facilityRecords.find(tx, actor.groupId, id),
     async create(tx, id) {
+      await attachFiles(tx, actor, { kind: "facility", id }, fields.photoKeys);
       return only(await insertFacilities(tx, actor.groupId, [{ ...fields, id }], context.now()));
     },
   });
@@ -22,11 +26,28 @@ export function changeFacility(
   id: string,
   changes: FacilityChanges,
 ): Promise<Facility> {
-  return context.db.transaction(async (tx) => found(await facilityRecords.update(tx, actor.groupId, id, changes)));
+  const values = changes.closed === false ? { ...changes, closedReason: "" } : changes;
+  return context.db.transaction(async (tx) => {
+    const facility = found(await facilityRecords.update(tx, actor.groupId, id, values));
+    if (changes.photoKeys) await attachFiles(tx, actor, { kind: "facility", id }, changes.photoKeys);
+    if (facility.closed || !facility.reservable) {
+      await cancelReservationsOfFacility(
+        tx,
+        actor,
+        facility,
+        facility.closed ? "closed" : "unreservable",
+        context.now(),
+      );
+    }
+    return facility;
+  });
 }
 
 export function removeFacility(context: Context, actor: Actor, id: string): Promise<void> {
   return context.db.transaction(async (tx) => {
-    found(await facilityRecords.remove(tx, actor.groupId, id));
+    const facility = found(await facilityRecords.lock(tx, actor.groupId, id));
+    await cancelReservationsOfFacility(tx, actor, facility, "deleted", context.now());
+    await releaseFiles(tx, [id, ...(await deleteDefectsOf(tx, id))]);
+    await facilityRecords.remove(tx, actor.groupId, id);
   });
 }

@@ -67,3 +67,8 @@ export async function refreshCheckedOn(tx: Executor, facilityId: string): Promis
     .set({ checkedOn: sql`${latest}` })
     .where(eq(facilities.id, facilityId));
 }
+
+export async function deleteDefectsOf(tx: Executor, facilityId: string): Promise<string[]> {
+  const deleted = await tx.delete(defects).where(eq(defects.facilityId, facilityId)).returning({ id: defects.id });
+  return deleted.map(({ id }) => id);
+}
