@@ -1,0 +1,12 @@
+import type { FacilityType } from "@waidkreis/contracts/schemas/facilities";
+import { atom } from "jotai";
+import { storedAtom } from "./stored-atom";
+
+export type MapBase = "sketch" | "standard" | "satellite";
+export type MapLayer = FacilityType | "sightings";
+
+/** Null until the user was asked. */
+export const googleConsentAtom = storedAtom<boolean | null>("googleConsent", null);
+export const mapBaseAtom = storedAtom<MapBase>("mapBase", "standard");
+export const hiddenLayersAtom = storedAtom<MapLayer[]>("hiddenMapLayers", []);
+export const mayLocateAtom = atom(false);
