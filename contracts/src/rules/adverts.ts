@@ -26,12 +26,14 @@ export function advertStatus(
   return verdicts.length === 0 || verdicts.includes(null) ? "pending" : "rejected";
 }
 
-/**
- * The advert that follows the first `postsAbove` posts of a feed: one after every eighth post, in rotation,
- * or one at the end of a feed that is too short for that.
- */
-export function advertAfter<Advert>(postsAbove: number, postCount: number, adverts: Advert[]): Advert | undefined {
-  if (postCount < POSTS_PER_ADVERT) return postsAbove === postCount ? adverts[0] : undefined;
-  if (postsAbove === 0 || postsAbove % POSTS_PER_ADVERT !== 0) return undefined;
-  return adverts[(postsAbove / POSTS_PER_ADVERT - 1) % adverts.length];
+/** A card after every eighth post, in rotation, or one at the end of a feed that is too short for that. */
+export function placeAdverts<Post, Advert>(posts: Post[], adverts: Advert[]): (Post | { id: string; advert: Advert })[] {
+  function card(turn: number): { id: string; advert: Advert }[] {
+    const advert = adverts[turn % adverts.length];
+    return advert ? [{ id: `advert-${turn}`, advert }] : [];
+  }
+  if (posts.length < POSTS_PER_ADVERT) return [...posts, ...card(0)];
+  return posts.flatMap((post, index) =>
+    (index + 1) % POSTS_PER_ADVERT === 0 ? [post, ...card(Math.floor(index / POSTS_PER_ADVERT))] : [post],
+  );
 }

@@ -10,7 +10,8 @@ export const advertFields = point.extend({
   endDate: day,
 });
 
-export const newAdvert = advertFields.extend({ id: id.optional() });
+/** `submitted` saves the call to submit it. */
+export const newAdvert = advertFields.extend({ id: id.optional(), submitted: z.boolean().default(false) });
 export const advertChanges = changesOf(advertFields);
 
 export const advert = advertFields.extend({

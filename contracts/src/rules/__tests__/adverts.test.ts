@@ -1,7 +1,7 @@
 import fc from "fast-check";
 import { computeDestinationPoint, earthRadius } from "geolib";
 import { expect, test } from "vitest";
-import { advertAfter, advertStatus, kilometresBetween, withinReach } from "../adverts";
+import { advertStatus, kilometresBetween, placeAdverts, withinReach } from "../adverts";
 
 test("Hamburg lies 255 km from Berlin", () => {
   expect(kilometresBetween({ lat: 53.5511, lng: 9.9937 }, { lat: 52.52, lng: 13.405 })).toBeCloseTo(255.3, 0);
@@ -44,6 +44,6 @@ test.each([
   [25, "AB", "........A........B........A."],
   [9, "", "........."],
 ])("a feed of %i posts with adverts %j reads %s", (posts, adverts, feed) => {
-  const places = Array.from({ length: posts + 1 }, (_, above) => advertAfter(above, posts, [...adverts]) ?? "");
-  expect(places.join(".")).toBe(feed);
+  const rows = placeAdverts([...".".repeat(posts)], [...adverts]);
+  expect(rows.map((row) => row.advert ?? row).join("")).toBe(feed);
 });

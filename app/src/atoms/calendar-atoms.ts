@@ -1,0 +1,3 @@
+import { storedAtom } from "./stored-atom";
+
+export const calendarViewAtom = storedAtom<"list" | "month">("calendarView", "list");

@@ -1,0 +1,7 @@
+import type { AdvertReview } from "@waidkreis/contracts/schemas/adverts";
+import type { ReactNode } from "react";
+import { AdvertCard } from "./advert-card";
+
+export function FeedAdvertCard({ advert }: { advert: AdvertReview }): ReactNode {
+  return <AdvertCard advert={advert} />;
+}

@@ -1,0 +1,89 @@
+import { eventRoutes } from "@waidkreis/contracts/routes/events";
+import type { GroupEvent } from "@waidkreis/contracts/schemas/events";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { confirm } from "../../atoms/feedback-atoms";
+import { useFormat } from "../../hooks/common/use-format";
+import { useRecord } from "../../hooks/data/use-read";
+import { sendOrQueue } from "../../hooks/data/write";
+import { useQueued } from "../../hooks/outbox/use-queued";
+import { useNavigate } from "../../hooks/routing/use-navigate";
+import { useMay } from "../../hooks/session/use-user";
+import { addToDeviceCalendar } from "../../services/device-calendar";
+import { subjectOf } from "../../services/outbox/outbox-item";
+import { kindLook, whenOf } from "../../utils/event-wording";
+import { ActionStrip } from "../common/action-strip";
+import { AppText } from "../common/app-text";
+import { FactsCard } from "../common/facts-card";
+import { Icon } from "../common/icon";
+import { Column, Row } from "../common/layout";
+import { Loaded } from "../common/loaded";
+import { Screen } from "../common/screen";
+import { Section } from "../common/section";
+import { QueuedItems } from "../outbox/queued-items";
+import { ReplyCard } from "./reply-card";
+
+export function EventScreen({ id }: { id: string }): ReactNode {
+  const { t } = useTranslation();
+  const read = useRecord(eventRoutes, id);
+  const queued = useQueued(eventRoutes.update, eventRoutes.remove);
+  return (
+    <Screen title={t("events.event")}>
+      <QueuedItems items={queued.filter((item) => subjectOf(item) === id)} />
+      <Loaded read={read}>{(event) => <EventDetail event={event} refetch={read.refetch} />}</Loaded>
+    </Screen>
+  );
+}
+
+function EventDetail({ event, refetch }: { event: GroupEvent; refetch(): Promise<unknown> }): ReactNode {
+  const { t } = useTranslation();
+  const { open, back } = useNavigate();
+  const format = useFormat();
+  const isAdmin = useMay("admin");
+  const { id, title, description } = event;
+  const kind = kindLook(event.kind, t);
+
+  async function remove(): Promise<void> {
+    const question = { title: t("events.deleteTitle"), message: t("events.deleteMessage", { title }) };
+    if (!(await confirm({ ...question, confirmLabel: t("common.delete"), destructive: true }))) return;
+    await sendOrQueue(eventRoutes.remove, { params: { id } }, { label: title, success: t("common.deleted") });
+    back();
+  }
+
+  return (
+    <>
+      <Row gap="md">
+        <Icon name={kind.icon} color="primary" size={36} />
+        <Column gap="none" grow>
+          {kind.label && kind.label !== title ? <AppText variant="label">{kind.label}</AppText> : null}
+          <AppText variant="title" role="heading">
+            {title}
+          </AppText>
+        </Column>
+      </Row>
+      <FactsCard
+        facts={[
+          { label: t("events.when"), value: whenOf(event, format, t), wide: true },
+          { label: t("events.place"), value: event.place, wide: true },
+        ]}
+      />
+      <ActionStrip
+        actions={[
+          {
+            icon: "calendar-plus",
+            label: t("events.toDevice"),
+            onPress: () => addToDeviceCalendar(event, format.timeZone),
+          },
+          isAdmin && { icon: "pencil-outline", label: t("common.edit"), onPress: () => open("EventForm", { id }) },
+          isAdmin && { icon: "trash-can-outline", label: t("common.delete"), onPress: remove, danger: true },
+        ]}
+      />
+      <ReplyCard event={event} refetch={refetch} />
+      {description ? (
+        <Section title={t("events.description")}>
+          <AppText selectable>{description}</AppText>
+        </Section>
+      ) : null}
+    </>
+  );
+}

@@ -1,0 +1,35 @@
+import type { Contact } from "@waidkreis/contracts/schemas/contacts";
+import type { ReactNode } from "react";
+import { AppText } from "../common/app-text";
+import { Avatar } from "../common/avatar";
+import { Card } from "../common/card";
+import { Column, Row } from "../common/layout";
+import { ReachButtons } from "./reach-buttons";
+
+interface Props {
+  contact: Contact;
+  /** Above the name, where no heading says who this is. */
+  caption?: string;
+  action?: ReactNode;
+}
+
+export function ContactCard({ contact: { name, note, phone, email }, caption, action }: Props): ReactNode {
+  return (
+    <Card gap="md">
+      <Row gap="md">
+        <Avatar name={name} />
+        <Column gap="none" grow>
+          {caption ? <AppText variant="label">{caption}</AppText> : null}
+          <AppText variant="strong">{name}</AppText>
+          {note ? (
+            <AppText variant="small" selectable>
+              {note}
+            </AppText>
+          ) : null}
+        </Column>
+        {action}
+      </Row>
+      <ReachButtons phone={phone} email={email} />
+    </Card>
+  );
+}

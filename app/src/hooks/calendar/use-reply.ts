@@ -1,0 +1,37 @@
+import { eventRoutes } from "@waidkreis/contracts/routes/events";
+import type { GroupEvent, Reply } from "@waidkreis/contracts/schemas/events";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { dotted } from "../../utils/format";
+import { sendOrQueue } from "../data/write";
+import { useQueued } from "../outbox/use-queued";
+
+/** The user's latest reply, be it still in the outbox. */
+export function useOwnReply(event: GroupEvent): Reply | null {
+  const unsent = useQueued(eventRoutes.reply)
+    .filter(({ input, refusal }) => input.params.id === event.id && !refusal)
+    .at(-1)?.input.body;
+  return unsent ? { answer: unsent.answer, guests: unsent.guests ?? 0 } : event.myReply;
+}
+
+/** A reply shows from the tap until the event is read back, so that a second guest is counted on from the first. */
+export function useReply(
+  event: GroupEvent,
+  refetch: () => Promise<unknown>,
+): [Reply | null, (reply: Reply) => Promise<void>] {
+  const { t } = useTranslation();
+  const known = useOwnReply(event);
+  const [tapped, setTapped] = useState<Reply>();
+
+  async function reply(body: Reply): Promise<void> {
+    const label = dotted(t(`events.answered.${body.answer}`), event.title);
+    setTapped(body);
+    try {
+      if (await sendOrQueue(eventRoutes.reply, { params: { id: event.id }, body }, { label })) await refetch();
+    } finally {
+      setTapped((latest) => (latest === body ? undefined : latest));
+    }
+  }
+
+  return [tapped ?? known, reply];
+}
