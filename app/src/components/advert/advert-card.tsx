@@ -8,15 +8,18 @@ import { dotted } from "../../utils/format";
 import { AppText } from "../common/app-text";
 import { Card } from "../common/card";
 import { Column, Row } from "../common/layout";
+import { LinkedText } from "../common/linked-text";
 import { StatusTag } from "../common/status";
 
 interface Props {
   advert: Pick<Advert, "title" | "body" | "advertiserName" | "imageKey"> & { distanceKm?: number };
+  /** An icon button at the end of the top row. */
+  action?: ReactNode;
   children?: ReactNode;
 }
 
 /** An advert as members see it. The portal's preview and the admin's review show this same card. */
-export function AdvertCard({ advert, children }: Props): ReactNode {
+export function AdvertCard({ advert, action, children }: Props): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
   const { title, body, advertiserName, distanceKm } = advert;
@@ -28,10 +31,11 @@ export function AdvertCard({ advert, children }: Props): ReactNode {
         <AppText variant="small" grow>
           {dotted(advertiserName, distance)}
         </AppText>
+        {action}
       </Row>
       <Column gap="sm" style={styles.part}>
         <AppText variant="heading">{title}</AppText>
-        {body ? <AppText>{body}</AppText> : null}
+        {body ? <LinkedText text={body} /> : null}
         {children}
       </Column>
     </Card>

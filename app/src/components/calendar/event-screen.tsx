@@ -17,6 +17,7 @@ import { AppText } from "../common/app-text";
 import { FactsCard } from "../common/facts-card";
 import { Icon } from "../common/icon";
 import { Column, Row } from "../common/layout";
+import { LinkedText } from "../common/linked-text";
 import { Loaded } from "../common/loaded";
 import { Screen } from "../common/screen";
 import { Section } from "../common/section";
@@ -81,7 +82,7 @@ function EventDetail({ event, refetch }: { event: GroupEvent; refetch(): Promise
       <ReplyCard event={event} refetch={refetch} />
       {description ? (
         <Section title={t("events.description")}>
-          <AppText selectable>{description}</AppText>
+          <LinkedText text={description} />
         </Section>
       ) : null}
     </>

@@ -27,6 +27,7 @@ export function ContactsScreen(): ReactNode {
   const read = useList(contactRoutes.list);
   const queued = useQueued(contactRoutes.create, contactRoutes.update, contactRoutes.remove);
   const hasAny = Boolean(read.data?.length);
+  const importing = { icon: "file-import-outline", label: t("contacts.import"), onPress: () => open("ContactImport") } as const;
 
   const empty = hasAny ? (
     <EmptyState icon="account-search-outline" title={t("common.noMatches")} text={t("contacts.noMatches")} />
@@ -35,12 +36,15 @@ export function ContactsScreen(): ReactNode {
       icon="card-account-phone-outline"
       title={t("contacts.empty.title")}
       text={t(isAdmin ? "contacts.empty.admin" : "contacts.empty.member")}
-    />
+    >
+      {isAdmin && <Button look="secondary" {...importing} />}
+    </EmptyState>
   );
 
   return (
     <ListScreen
       title={t("contacts.title")}
+      actions={isAdmin && hasAny && <IconButton {...importing} />}
       read={{ ...read, data: read.data && directoryOf(read.data, search, t) }}
       header={
         <>

@@ -5,6 +5,7 @@ import { eventRecords, findEventFor, saveReply } from "../../infrastructure/repo
 import type { Actor, Context } from "../context";
 import { found, invalid } from "../refusal";
 import { createOnce } from "./create-once";
+import { freePlan, movePlan } from "./hunt-service";
 
 function checkedSpan(time: EventTime, timeZone: string): Span {
   if (!endsAfterStart(time)) throw invalid({ end: "endBeforeStart" });
@@ -28,19 +29,20 @@ export function changeEvent(context: Context, actor: Actor, id: string, changes:
   return context.db.transaction(async (tx) => {
     const before = found(await eventRecords.lock(tx, actor.groupId, id));
     const retimed = changes.start ?? changes.end ?? changes.allDay;
-    await eventRecords.update(tx, actor.groupId, id, {
+    const after = await eventRecords.update(tx, actor.groupId, id, {
       ...changes,
       ...(retimed && checkedSpan({ ...before, ...changes }, actor.timeZone)),
       revision: before.revision + 1,
       updatedAt: iso(context.now()),
     });
+    await movePlan(tx, actor, before, found(after), context.now());
     return found(await findEventFor(tx, actor, id));
   });
 }
 
 export function deleteEvent(context: Context, actor: Actor, id: string): Promise<void> {
   return context.db.transaction(async (tx) => {
-    found(await eventRecords.lock(tx, actor.groupId, id));
+    await freePlan(tx, actor, found(await eventRecords.lock(tx, actor.groupId, id)), context.now());
     await eventRecords.remove(tx, actor.groupId, id);
   });
 }
