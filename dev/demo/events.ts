@@ -26,7 +26,8 @@ export async function seedEvents({ admin, members, at }: Demo): Promise<void> {
       start: at(3, "14:00"),
       end: at(3, "17:00"),
       place: "Schießstand Krähenberg",
-      description: "Hier bekommst du den Schießnachweis für die Drückjagd. Bitte Jagdschein und Gehörschutz mitbringen.",
+      description:
+        "Hier bekommst du den Schießnachweis für die Drückjagd. Bitte Jagdschein und Gehörschutz mitbringen.",
       replies: "y.yym..yn..",
     },
     {

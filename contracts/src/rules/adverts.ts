@@ -27,7 +27,10 @@ export function advertStatus(
 }
 
 /** A card after every eighth post, in rotation, or one at the end of a feed that is too short for that. */
-export function placeAdverts<Post, Advert>(posts: Post[], adverts: Advert[]): (Post | { id: string; advert: Advert })[] {
+export function placeAdverts<Post, Advert>(
+  posts: Post[],
+  adverts: Advert[],
+): (Post | { id: string; advert: Advert })[] {
   function card(turn: number): { id: string; advert: Advert }[] {
     const advert = adverts[turn % adverts.length];
     return advert ? [{ id: `advert-${turn}`, advert }] : [];

@@ -17,7 +17,9 @@ export function AdvertReviewCard({ advert }: { advert: AdvertReview }): ReactNod
   const { t } = useTranslation();
   const format = useFormat();
   const { id: advertId, title, revision, approved } = advert;
-  const unsent = useQueued(advertRoutes.review).find(({ input, refusal }) => input.params.advertId === advertId && !refusal);
+  const unsent = useQueued(advertRoutes.review).find(
+    ({ input, refusal }) => input.params.advertId === advertId && !refusal,
+  );
 
   function decide(verdict: boolean): Promise<unknown> {
     return sendOrQueue(
@@ -42,7 +44,13 @@ export function AdvertReviewCard({ advert }: { advert: AdvertReview }): ReactNod
             <Button grow look="danger" icon="close" label={t("adverts.review.reject")} onPress={() => decide(false)} />
           )}
           {!approved && (
-            <Button grow look="secondary" icon="check" label={t("adverts.review.approve")} onPress={() => decide(true)} />
+            <Button
+              grow
+              look="secondary"
+              icon="check"
+              label={t("adverts.review.approve")}
+              onPress={() => decide(true)}
+            />
           )}
         </Row>
       )}

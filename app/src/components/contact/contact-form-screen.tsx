@@ -59,7 +59,14 @@ function ContactForm({ contact }: { contact?: Contact }): ReactNode {
       />
       <TextField control={control} name="phone" kind="phone" label={t("contacts.phone")} optional />
       <TextField control={control} name="email" kind="email" label={t("common.email")} optional />
-      <TextField control={control} name="note" label={t("contacts.note")} hint={t("contacts.noteHint")} multiline optional />
+      <TextField
+        control={control}
+        name="note"
+        label={t("contacts.note")}
+        hint={t("contacts.noteHint")}
+        multiline
+        optional
+      />
       {contact && (
         <Button look="danger" icon="trash-can-outline" label={t("contacts.delete")} onPress={() => remove(contact)} />
       )}

@@ -25,9 +25,13 @@ export function ContactsScreen(): ReactNode {
   const isAdmin = useMay("admin");
   const [search, setSearch] = useState("");
   const read = useList(contactRoutes.list);
-  const queued = useQueued(contactRoutes.create, contactRoutes.update, contactRoutes.remove);
+  const queued = useQueued(...[contactRoutes.create, contactRoutes.update, contactRoutes.remove]);
   const hasAny = Boolean(read.data?.length);
-  const importing = { icon: "file-import-outline", label: t("contacts.import"), onPress: () => open("ContactImport") } as const;
+  const importing = {
+    icon: "file-import-outline",
+    label: t("contacts.import"),
+    onPress: () => open("ContactImport"),
+  } as const;
 
   const empty = hasAny ? (
     <EmptyState icon="account-search-outline" title={t("common.noMatches")} text={t("contacts.noMatches")} />

@@ -16,7 +16,9 @@ interface Props {
 const OTHER = "";
 
 /** Its value is one of the options, or any text that the user types. */
-export function OpenChoiceField<Values extends FieldValues, Valid>(props: FieldProps<Values, Valid> & Props): ReactNode {
+export function OpenChoiceField<Values extends FieldValues, Valid>(
+  props: FieldProps<Values, Valid> & Props,
+): ReactNode {
   const { control, name, options, otherLabel, otherPrompt, onChosen, ...frame } = props;
   const {
     field: { value, onChange },
