@@ -6,7 +6,7 @@ import type { OutboxItem } from "../../services/outbox/outbox-item";
 export type Queued<R extends Route> = OutboxItem & { input: InputOf<R> };
 
 /** The user's outbox items for those routes, oldest first. A refused one has a `refusal`. */
-export function useQueued<R extends Route>(...routes: R[]): Queued<R>[] {
+export function useQueued<Routes extends Route[]>(...routes: Routes): Queued<Routes[number]>[] {
   const names = routes.map(routeName);
-  return useAtomValue(outboxItemsAtom).filter((item): item is Queued<R> => names.includes(item.route));
+  return useAtomValue(outboxItemsAtom).filter((item): item is Queued<Routes[number]> => names.includes(item.route));
 }

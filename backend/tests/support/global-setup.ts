@@ -2,7 +2,9 @@ import { scratchDatabase } from "@waidkreis/dev/server/databases";
 import { openDatabase } from "../../src/infrastructure/database";
 import { migrateDatabase } from "../../src/infrastructure/migrate";
 
-export default async function migrateTemplate({ provide }) {
+/** Builds the backend, for the tests that run it as a process, and migrates the database that the others copy. */
+export default async function prepare({ provide }) {
+  await import("../../build");
   const template = await scratchDatabase();
   const db = openDatabase(template.url, 4, console.error);
   await migrateDatabase(db);
