@@ -30,7 +30,7 @@ export function CalendarScreen(): ReactNode {
   const isAdmin = useMay("admin");
   const [view, setView] = useAtom(calendarViewAtom);
   const read = useList(eventRoutes.list);
-  const queued = useQueued(...[eventRoutes.create, eventRoutes.update, eventRoutes.remove]);
+  const queued = useQueued(eventRoutes.create, eventRoutes.update, eventRoutes.remove);
   const agenda = useAgenda(read.data);
   const month = useMonth(read.data);
   const inList = view === "list";

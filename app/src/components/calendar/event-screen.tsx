@@ -27,7 +27,7 @@ import { ReplyCard } from "./reply-card";
 export function EventScreen({ id }: { id: string }): ReactNode {
   const { t } = useTranslation();
   const read = useRecord(eventRoutes, id);
-  const queued = useQueued(...[eventRoutes.update, eventRoutes.remove]);
+  const queued = useQueued(eventRoutes.update, eventRoutes.remove);
   return (
     <Screen title={t("events.event")}>
       <QueuedItems items={queued.filter((item) => subjectOf(item) === id)} />

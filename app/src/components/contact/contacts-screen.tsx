@@ -25,7 +25,7 @@ export function ContactsScreen(): ReactNode {
   const isAdmin = useMay("admin");
   const [search, setSearch] = useState("");
   const read = useList(contactRoutes.list);
-  const queued = useQueued(...[contactRoutes.create, contactRoutes.update, contactRoutes.remove]);
+  const queued = useQueued(contactRoutes.create, contactRoutes.update, contactRoutes.remove);
   const hasAny = Boolean(read.data?.length);
   const importing = {
     icon: "file-import-outline",
