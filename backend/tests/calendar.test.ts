@@ -36,7 +36,10 @@ describe("events", () => {
     const params = { id: event.id };
     const refused = await admin.attempt(eventRoutes.update, { params, body: { start: meeting.end } });
     expect(refused.json().fields).toEqual({ end: "endBeforeStart" });
-    expect(await admin.call(eventRoutes.update, { params, body: { title: "JHV" } })).toEqual({ ...event, title: "JHV" });
+    expect(await admin.call(eventRoutes.update, { params, body: { title: "JHV" } })).toEqual({
+      ...event,
+      title: "JHV",
+    });
     const backwards = await admin.attempt(eventRoutes.create, { body: { ...meeting, end: "2031-07-04T16:00:00Z" } });
     expect(backwards.json().fields).toEqual({ end: "endBeforeStart" });
   });

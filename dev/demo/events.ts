@@ -79,4 +79,5 @@ export async function seedEvents({ admin, members, at }: Demo): Promise<void> {
       }),
     );
   }
+  await admin.call(eventRoutes.subscribe);
 }

@@ -1,39 +1,47 @@
-import type { Advert } from "@waidkreis/contracts/schemas/adverts";
+import type { AdvertReview } from "@waidkreis/contracts/schemas/adverts";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
-import { SPACE } from "../../constants/theme";
+import { SPACE, TARGET } from "../../constants/theme";
 import { useFormat } from "../../hooks/common/use-format";
+import type { Attachment } from "../../services/attachment";
 import { dotted } from "../../utils/format";
 import { AppText } from "../common/app-text";
 import { Card } from "../common/card";
 import { Column, Row } from "../common/layout";
 import { LinkedText } from "../common/linked-text";
 import { StatusTag } from "../common/status";
+import { Picture } from "../media/picture";
 
 interface Props {
-  advert: Pick<Advert, "title" | "body" | "advertiserName" | "imageKey"> & { distanceKm?: number };
+  advert: Pick<AdvertReview, "title" | "body" | "advertiserName"> & Partial<AdvertReview>;
+  /** The form's picture, which may not be uploaded yet. */
+  picture?: Attachment;
   /** An icon button at the end of the top row. */
   action?: ReactNode;
   children?: ReactNode;
 }
 
 /** An advert as members see it. The portal's preview and the admin's review show this same card. */
-export function AdvertCard({ advert, action, children }: Props): ReactNode {
+export function AdvertCard({ advert, picture, action, children }: Props): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
   const { title, body, advertiserName, distanceKm } = advert;
+  const shown = picture ?? advert.imageKey;
   const distance = distanceKm !== undefined && `${format.number(Math.max(distanceKm, 1), 0)}\u00a0km`;
   return (
     <Card gap="none" padding="none">
-      <Row style={styles.part}>
-        <StatusTag icon="storefront-outline" text={t("adverts.advert")} />
+      <Row style={styles.sender}>
+        <Row>
+          <StatusTag icon="storefront-outline" text={t("adverts.advert")} />
+        </Row>
         <AppText variant="small" grow>
           {dotted(advertiserName, distance)}
         </AppText>
         {action}
       </Row>
-      <Column gap="sm" style={styles.part}>
+      {shown ? <Picture of={shown} style={styles.picture} /> : null}
+      <Column gap="sm" style={styles.words}>
         <AppText variant="heading">{title}</AppText>
         {body ? <LinkedText text={body} /> : null}
         {children}
@@ -42,4 +50,8 @@ export function AdvertCard({ advert, action, children }: Props): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ part: { padding: SPACE.md } });
+const styles = StyleSheet.create({
+  sender: { minHeight: TARGET, paddingLeft: SPACE.md, paddingRight: SPACE.xs },
+  picture: { aspectRatio: 16 / 9, marginBottom: SPACE.md },
+  words: { padding: SPACE.md, paddingTop: 0 },
+});

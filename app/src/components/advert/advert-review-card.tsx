@@ -5,7 +5,7 @@ import { useTranslation } from "react-i18next";
 import { useFormat } from "../../hooks/common/use-format";
 import { sendOrQueue } from "../../hooks/data/write";
 import { useQueued } from "../../hooks/outbox/use-queued";
-import { periodOf } from "../../utils/advert-period";
+import { periodOf } from "../../utils/advert-wording";
 import { AppText } from "../common/app-text";
 import { Button } from "../common/button";
 import { Row } from "../common/layout";

@@ -2,8 +2,8 @@ import { eventDays } from "@waidkreis/contracts/rules/event-days";
 import type { GroupEvent } from "@waidkreis/contracts/schemas/events";
 import { createEventInCalendarAsync, requestCalendarPermissionsAsync } from "expo-calendar/legacy";
 import { Platform } from "react-native";
-import { i18n } from "../i18n";
-import { WordedError } from "../i18n/describe";
+import { i18n } from "../../i18n";
+import { WordedError } from "../../i18n/describe";
 
 /** Opens the system's "new event" dialog, filled in. */
 export async function addToDeviceCalendar(event: GroupEvent, timeZone: string): Promise<void> {
