@@ -1,3 +1,4 @@
+/// <reference types="google.maps" />
 import { AdvancedMarker, APIProvider, Map, Polygon, Polyline, useMap, type MapEvent } from "@vis.gl/react-google-maps";
 import { wound } from "@waidkreis/contracts/rules/polygon";
 import { atom, useAtomValue } from "jotai";
