@@ -13,10 +13,12 @@ export const MOST_STANDS_IN_PLAN = 300;
  */
 export function movedHours(plan: Span, before: EventTime, after: EventTime, timeZone: string): Span {
   if (sameSpan(plan, before) && !lengthProblem(after)) return spanOf(after);
-  const clock = (moment: string): string => (before.allDay || after.allDay ? "00:00" : clockOf(moment, timeZone));
-  const wall = ({ start }: Span): number => millis(`${dayOf(start, timeZone)}T${clock(start)}Z`);
-  if (wall(after) === wall(before)) return spanOf(plan);
-  const shown = iso(wall(plan) + wall(after) - wall(before));
+  const wall = ({ start }: Span, clock = clockOf(start, timeZone)): number =>
+    millis(`${dayOf(start, timeZone)}T${clock}Z`);
+  const midnight = before.allDay || after.allDay ? "00:00" : undefined;
+  const shift = wall(after, midnight) - wall(before, midnight);
+  if (shift === 0) return spanOf(plan);
+  const shown = iso(wall(plan) + shift);
   const start = instantAt(shown.slice(0, 10), shown.slice(11, 16), timeZone);
   return spanOf({ start, end: millis(start) + lengthOf(plan) });
 }

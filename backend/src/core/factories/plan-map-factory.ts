@@ -7,7 +7,7 @@ type Spot = { x: number; y: number };
 
 export const MAP_WIDTH = 515;
 const HEIGHT = 380;
-const MARGIN = 42;
+const MARGIN = 50;
 const PIN_RADIUS = 8.5;
 const METRES_PER_DEGREE = 111_320;
 const LEAST_EXTENT_METRES = 600;
@@ -49,17 +49,19 @@ function gridPath(step: number): string {
   ].join("");
 }
 
-/** The nearest place, along a spiral, at which a disc covers none of those drawn before. */
+/** A disc that would cover another gives way in the direction in which its stand really lies from that one. */
 function freeSpot(spot: Spot, taken: Spot[]): Spot {
-  for (let turn = 0; ; turn++) {
-    const reach = turn && 2 * PIN_RADIUS + turn / 2;
-    const tried = { x: spot.x + reach * Math.cos(turn), y: spot.y + reach * Math.sin(turn) };
-    if (taken.every(({ x, y }) => Math.hypot(x - tried.x, y - tried.y) >= 2 * PIN_RADIUS)) return tried;
-  }
+  const covered = (at: Spot): Spot | undefined =>
+    taken.find(({ x, y }) => Math.hypot(x - at.x, y - at.y) < 2 * PIN_RADIUS);
+  const other = covered(spot) ?? spot;
+  const angle = Math.atan2(spot.y - other.y, spot.x - other.x);
+  let free = spot;
+  while (covered(free)) free = { x: free.x + Math.cos(angle), y: free.y + Math.sin(angle) };
+  return free;
 }
 
 function label(text: string, { x, y }: Spot, fill: string): string {
-  return `<text x="${x}" y="${y + 3}" font-size="8.5" font-weight="bold" text-anchor="middle" fill="${fill}">${text}</text>`;
+  return `<text x="${x}" y="${y + 3}" font-size="${text.length === 3 ? 7 : 8.5}" font-weight="bold" text-anchor="middle" fill="${fill}">${text}</text>`;
 }
 
 /** An SVG sketch. Its only text is marks and figures, never what a user typed. */

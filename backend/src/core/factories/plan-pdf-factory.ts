@@ -57,6 +57,7 @@ type Words = (typeof WORDS)[Language];
 type MarkedSeat = Reservation & Point & { mark: string };
 
 // A row is never split, so it has to fit on a page.
+const MOST_NEIGHBOURS = 60;
 const NOTE_START = /^(.{200}).+/u;
 
 function table(widths: number[], headings: string[], rows: TableCell[][]): Content {
@@ -73,7 +74,7 @@ function standRow(seat: MarkedSeat, all: MarkedSeat[], words: Words): TableCell[
   const neighbours = neighboursOf(
     seat,
     all.filter((other) => other !== seat),
-  ).slice(0, 12);
+  ).slice(0, MOST_NEIGHBOURS);
   return [
     { text: seat.mark, bold: true, alignment: "center" },
     { stack: [seat.facilityName, note(`${seat.lat.toFixed(5)}, ${seat.lng.toFixed(5)}`)] },
