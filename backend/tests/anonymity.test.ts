@@ -1,9 +1,11 @@
 import { boardRoutes } from "@waidkreis/contracts/routes/board";
+import { groupRoutes } from "@waidkreis/contracts/routes/groups";
 import { mediaRoutes } from "@waidkreis/contracts/routes/media";
 import { moderationRoutes } from "@waidkreis/contracts/routes/moderation";
 import { noticeRoutes } from "@waidkreis/contracts/routes/notices";
 import { routeName } from "@waidkreis/contracts/routes/route";
 import { routeTable } from "@waidkreis/contracts/routes/table";
+import { strFromU8, unzipSync } from "fflate";
 import sharp from "sharp";
 import { expect, test } from "vitest";
 import { boardTeam, write } from "./support/board-team";
@@ -61,6 +63,15 @@ test.each([
 
   expect(answers.map(([name]) => name)).toEqual(expect.arrayContaining(expectedLists));
   expect(answers.filter(([, text]) => secretsIn(text).length > 0)).toEqual([]);
+});
+
+test("the group's export holds the post and its picture, and names the author only in the list of members", async () => {
+  const { "data.json": data, ...files } = unzipSync(await admin.call(groupRoutes.export));
+  const { members, ...records } = JSON.parse(strFromU8(data));
+  expect(members.map(({ id }) => id)).toContain(author.id);
+  expect([records.boardPosts, Object.keys(files)]).toMatchObject([[{ id: post.id }], [`files/${key}.jpeg`]]);
+  const pictures = Object.values(files).map((bytes) => strFromU8(bytes, true));
+  expect(secretsIn(JSON.stringify([records, pictures]))).toEqual([]);
 });
 
 test("its author alone sees it as theirs, and cannot put their name to it later", async () => {

@@ -27,7 +27,7 @@ export function usePosts(kind: PostKind): Read<Post[]> & { queued: OutboxItem[] 
 }
 
 export function useQueuedChanges(posts: Post[]): OutboxItem[] {
-  return [...useQueued(boardRoutes.update), ...useQueued(boardRoutes.remove)].filter((item) =>
+  return useQueued(boardRoutes.update, boardRoutes.remove).filter((item) =>
     posts.some(({ id }) => id === subjectOf(item)),
   );
 }

@@ -1,0 +1,100 @@
+import { boardRoutes } from "@waidkreis/contracts/routes/board";
+import { fieldsOfKind, postProblems } from "@waidkreis/contracts/rules/board";
+import { clockOf, dayOf, instantAt } from "@waidkreis/contracts/rules/time";
+import {
+  postFields,
+  type NewPost,
+  type Post,
+  type PostFields,
+  type PostKind,
+} from "@waidkreis/contracts/schemas/board";
+import { day } from "@waidkreis/contracts/schemas/common";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import * as z from "zod";
+import { notify } from "../../atoms/feedback-atoms";
+import { attachmentList, attachmentsOf, keysOf, type Attachment } from "../../services/attachment";
+import { sendOrQueue } from "../data/write";
+import { useAppForm, type AppForm } from "../form/use-app-form";
+import { useNavigate } from "../routing/use-navigate";
+import { useGroup } from "../session/use-user";
+import { usePostHeadline } from "./use-post-headline";
+
+const formFields = postFields.omit({ mediaKeys: true, videoId: true, sightedAt: true }).extend({
+  attachments: attachmentList,
+  day,
+  clock: z.iso.time({ precision: -1 }),
+  anonymous: z.boolean(),
+  push: z.boolean(),
+});
+
+type Values = z.input<typeof formFields>;
+type Valid = z.output<typeof formFields>;
+export type PostForm = AppForm<Values, Valid>;
+
+/** How the form shows the problem of a field that it holds in another shape. */
+const RESHAPED: Record<string, { path: (keyof Values)[]; message?: string }> = {
+  sightedAt: { path: ["clock"] },
+  videoId: { path: ["attachments"], message: "fileRequired" },
+};
+
+function postOf(kind: PostKind, values: Valid, timeZone: string): NewPost {
+  const mediaKeys = keysOf(values.attachments);
+  const fields = fieldsOfKind(kind, {
+    ...values,
+    mediaKeys,
+    videoId: mediaKeys[0] ?? null,
+    sightedAt: instantAt(values.day, values.clock, timeZone),
+    cut: values.wholeCarcass ? "" : values.cut,
+  });
+  return { ...fields, kind, anonymous: values.anonymous, push: values.push };
+}
+
+export function attachmentsOfPost({ videoId, mediaKeys }: PostFields): Attachment[] {
+  return videoId ? attachmentsOf([videoId], "video") : attachmentsOf(mediaKeys);
+}
+
+function valuesOf(post: Post | undefined, timeZone: string): Values {
+  const fields = postFields.parse(post ?? { count: 1, wholeCarcass: false, offerOrRequest: "offer" });
+  const sightedAt = fields.sightedAt ?? Date.now();
+  return {
+    ...fields,
+    attachments: attachmentsOfPost(fields),
+    day: dayOf(sightedAt, timeZone),
+    clock: clockOf(sightedAt, timeZone),
+    anonymous: post?.anonymous ?? false,
+    push: false,
+  };
+}
+
+/** The one form of all kinds, for a new post or an existing one. */
+export function usePostForm(kind: PostKind, post: Post | undefined): PostForm {
+  const { t } = useTranslation();
+  const { back } = useNavigate();
+  const { timeZone } = useGroup();
+  const headlineOf = usePostHeadline();
+  const [defaultValues] = useState(() => valuesOf(post, timeZone));
+
+  const asWhole = z.custom<Valid>().superRefine((values, context) => {
+    for (const [field, message] of Object.entries(postProblems(postOf(kind, values, timeZone), new Date()))) {
+      context.addIssue({ code: "custom", path: [field], message, ...RESHAPED[field] });
+    }
+  });
+
+  return useAppForm({
+    schema: formFields.pipe(asWhole),
+    defaultValues,
+    async onSubmit(values, draft) {
+      const body = postOf(kind, values, timeZone);
+      const options = { label: headlineOf(body), attachments: values.attachments, draft };
+      if (post) {
+        const input = { params: { id: post.id }, body: { ...body, done: undefined } };
+        await sendOrQueue(boardRoutes.update, input, { ...options, success: t("common.saved") });
+      } else {
+        const created = await sendOrQueue(boardRoutes.create, { body: { ...body, id: draft.newId } }, options);
+        if (created) notify(t(created.status === "pending" ? "board.heldBack" : "board.published"));
+      }
+      back();
+    },
+  });
+}
