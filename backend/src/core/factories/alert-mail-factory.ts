@@ -1,10 +1,8 @@
 import { noticeRoutes } from "@waidkreis/contracts/routes/notices";
 import { urlOf } from "@waidkreis/contracts/routes/route";
-import type { PushKind } from "@waidkreis/contracts/schemas/notices";
+import { pushedItemLink } from "@waidkreis/contracts/rules/notices";
 import type { Mail } from "../../infrastructure/mail/mailer";
 import type { MailedAlert } from "../../infrastructure/repositories/notice-repository";
-
-const PAGE_OF: Record<PushKind, string> = { news: "news/posts", document: "more/documents", venison: "board/entries" };
 
 const WORDS = {
   de: {
@@ -29,7 +27,7 @@ export function alertMail(publicUrl: string, alert: MailedAlert, token: string):
   const paragraphs = [
     `${alert.groupName} · ${words[alert.kind]}`,
     alert.title,
-    `${words.open}\n${publicUrl}/${PAGE_OF[alert.kind]}/${alert.targetId}`,
+    `${words.open}\n${pushedItemLink(publicUrl, alert.kind, alert.targetId)}`,
     `${words.stop}\n${stopLink}`,
   ];
   return {

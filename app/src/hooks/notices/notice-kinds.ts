@@ -1,0 +1,54 @@
+import type { NoticeKind } from "@waidkreis/contracts/schemas/notices";
+import type { IconName } from "../../constants/icons";
+import type { Navigate } from "../routing/use-navigate";
+
+interface KindOfNotice {
+  icon: IconName;
+  /** The resources to read again when one arrives. */
+  outdates: string[];
+  open(navigate: Navigate, targetId: string): void;
+}
+
+const ofReservation: KindOfNotice = {
+  icon: "calendar-remove-outline",
+  outdates: ["reservations", "facilities", "events"],
+  open: ({ openTab }) => openTab("Map"),
+};
+const ofHuntPlan: KindOfNotice = {
+  icon: "map-marker-account-outline",
+  outdates: ["reservations", "events"],
+  open: ({ openTab }) => openTab("Calendar"),
+};
+const ofShot: KindOfNotice = {
+  icon: "target",
+  outdates: ["harvest", "waiting"],
+  open: ({ open }, id) => open("HarvestReport", { id }),
+};
+
+export const NOTICE_KINDS: Record<NoticeKind, KindOfNotice> = {
+  news: { icon: "newspaper-variant-outline", outdates: ["news"], open: ({ open }, id) => open("NewsPost", { id }) },
+  document: { icon: "file-document-outline", outdates: ["documents"], open: ({ openTab }) => openTab("More") },
+  venison: { icon: "food-steak", outdates: ["board"], open: ({ openTab }) => openTab("Board") },
+  joinRequest: { icon: "account-plus-outline", outdates: ["members", "waiting"], open: ({ open }) => open("Members") },
+  approved: { icon: "account-check-outline", outdates: ["me"], open: ({ openTab }) => openTab("News") },
+  standDeleted: ofReservation,
+  standUnreservable: ofReservation,
+  standClosed: ofReservation,
+  standAssigned: ofHuntPlan,
+  standMoved: ofHuntPlan,
+  // The hunt itself may be gone.
+  standWithdrawn: ofReservation,
+  shotPassedOn: ofShot,
+  shotBooked: ofShot,
+  shotDismissed: ofShot,
+  defectReported: {
+    icon: "wrench-outline",
+    outdates: ["facilities", "defects", "waiting"],
+    open: ({ openTab }) => openTab("Map"),
+  },
+  registerApproved: {
+    icon: "handshake-outline",
+    outdates: ["register", "board"],
+    open: ({ openTab }) => openTab("Board", { kind: "opportunity" }),
+  },
+};
