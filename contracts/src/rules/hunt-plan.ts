@@ -1,11 +1,17 @@
 import type { Point } from "../schemas/common";
 import type { Facility } from "../schemas/facilities";
-import type { Reservation } from "../schemas/reservations";
+import type { Assignment, Reservation } from "../schemas/reservations";
 import type { EventTime } from "./event-days";
 import { lengthOf, lengthProblem, sameSpan, spanOf } from "./slots";
 import { clockOf, dayOf, instantAt, iso, millis, type Span } from "./time";
 
 export const MOST_STANDS_IN_PLAN = 300;
+
+export type MarkedSeat = Reservation & Point & { mark: string };
+
+export function sameHunter(one: Assignment, other: Assignment): boolean {
+  return one.userId === other.userId && one.guestName === other.guestName;
+}
 
 /**
  * The hours of a plan after its event moved. A plan on the event's own hours takes the new ones. Any other keeps its
@@ -51,4 +57,11 @@ function letters(index: number): string {
 export function standMarks(names: string[]): string[] {
   const numbers = names.map((name) => /\b\d{1,3}[a-z]?\b/i.exec(name)?.[0] ?? "");
   return new Set([...numbers, ""]).size > names.length ? numbers : names.map((_, index) => letters(index));
+}
+
+/** A plan as it is shown and printed. */
+export function markedSeats(seats: Reservation[], facilities: Facility[]): MarkedSeat[] {
+  const placed = placedSeats(seats, facilities);
+  const marks = standMarks(placed.map((seat) => seat.facilityName));
+  return placed.map((seat, index) => ({ ...seat, mark: marks[index] ?? "" }));
 }

@@ -6,15 +6,15 @@ export const NEARBY_METRES = 300;
 const LEAST_NEIGHBOURS = 3;
 const DIRECTIONS = ["n", "ne", "e", "se", "s", "sw", "w", "nw"] as const;
 
-export type Direction = (typeof DIRECTIONS)[number];
-export type Neighbour<Place> = Place & { metres: number; bearing: number; direction: Direction };
+type Direction = (typeof DIRECTIONS)[number];
+export type Neighbour<Place> = Place & { metres: number; direction: Direction };
 
 function byDistance<Place extends Point>(from: Point, places: Place[]): Neighbour<Place>[] {
   return places
     .map((place) => {
       const bearing = getRhumbLineBearing(from, place);
       const direction = DIRECTIONS[Math.round(bearing / 45)] ?? "n";
-      return { ...place, metres: getDistance(from, place), bearing, direction };
+      return { ...place, metres: getDistance(from, place), direction };
     })
     .sort((one, other) => one.metres - other.metres);
 }

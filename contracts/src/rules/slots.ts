@@ -1,7 +1,12 @@
-import { HOUR_MS, instantAt, iso, millis, MINUTE_MS, shiftDay, type Moment, type Span } from "./time";
+import type { Facility } from "../schemas/facilities";
+import { clockOf, dayOf, HOUR_MS, instantAt, iso, millis, MINUTE_MS, shiftDay, type Moment, type Span } from "./time";
 
 export const SHORTEST_SLOT_MINUTES = 30;
 export const LONGEST_SLOT_HOURS = 24;
+
+export function canReserve({ reservable, closed }: Pick<Facility, "reservable" | "closed">): boolean {
+  return reservable && !closed;
+}
 
 export function lengthOf({ start, end }: Span): number {
   return millis(end) - millis(start);
@@ -36,6 +41,14 @@ export function spanOf({ start, end }: Record<keyof Span, Moment>): Span {
   return { start: iso(start), end: iso(end) };
 }
 
+/** The part of the span that lies in the window. Where none does, its length is not above zero. */
+export function clipped(span: Span, window: Span): Span {
+  return spanOf({
+    start: Math.max(millis(span.start), millis(window.start)),
+    end: Math.min(millis(span.end), millis(window.end)),
+  });
+}
+
 /** A slot as people say it: a day and two clock times ("06:30"). */
 export interface SpokenSlot {
   day: string;
@@ -50,4 +63,8 @@ export function endsNextDay({ from, until }: Pick<SpokenSlot, "from" | "until">)
 export function slotOf(spoken: SpokenSlot, timeZone: string): Span {
   const lastDay = shiftDay(spoken.day, endsNextDay(spoken) ? 1 : 0);
   return { start: instantAt(spoken.day, spoken.from, timeZone), end: instantAt(lastDay, spoken.until, timeZone) };
+}
+
+export function spokenSlotOf({ start, end }: Span, timeZone: string): SpokenSlot {
+  return { day: dayOf(start, timeZone), from: clockOf(start, timeZone), until: clockOf(end, timeZone) };
 }

@@ -1,8 +1,8 @@
-import { placedSeats, standMarks } from "@waidkreis/contracts/rules/hunt-plan";
+import { markedSeats, type MarkedSeat } from "@waidkreis/contracts/rules/hunt-plan";
 import { isNearby, NEARBY_METRES, neighboursOf } from "@waidkreis/contracts/rules/neighbours";
 import type { Shape } from "@waidkreis/contracts/rules/polygon";
 import { clockOf, millis, type Moment } from "@waidkreis/contracts/rules/time";
-import type { Language, Point } from "@waidkreis/contracts/schemas/common";
+import type { Language } from "@waidkreis/contracts/schemas/common";
 import type { Contact } from "@waidkreis/contracts/schemas/contacts";
 import type { GroupEvent } from "@waidkreis/contracts/schemas/events";
 import type { Facility } from "@waidkreis/contracts/schemas/facilities";
@@ -54,7 +54,6 @@ const WORDS = {
 };
 
 type Words = (typeof WORDS)[Language];
-type MarkedSeat = Reservation & Point & { mark: string };
 
 // A row is never split, so it has to fit on a page.
 const MOST_NEIGHBOURS = 60;
@@ -90,10 +89,8 @@ function standRow(seat: MarkedSeat, all: MarkedSeat[], words: Words): TableCell[
 }
 
 function standSection({ seats, facilities, territories }: PlanSheet, words: Words): Content {
-  const placed = placedSeats(seats, facilities);
-  if (placed.length === 0) return words.empty;
-  const marks = standMarks(placed.map((seat) => seat.facilityName));
-  const marked = placed.map((seat, index) => ({ ...seat, mark: marks[index] ?? "" }));
+  const marked = markedSeats(seats, facilities);
+  if (marked.length === 0) return words.empty;
   return [
     { svg: planMap(marked, territories), width: MAP_WIDTH, marginBottom: 12 },
     table(

@@ -1,4 +1,4 @@
-import { movedHours } from "@waidkreis/contracts/rules/hunt-plan";
+import { movedHours, sameHunter } from "@waidkreis/contracts/rules/hunt-plan";
 import { isOver, lengthProblem, sameSpan, spanOf } from "@waidkreis/contracts/rules/slots";
 import { liesInPast, type Span } from "@waidkreis/contracts/rules/time";
 import type { Assignment, NewPlan, Plan, Reservation } from "@waidkreis/contracts/schemas/reservations";
@@ -16,10 +16,6 @@ type Hunt = Pick<EventRow, "id" | "title" | "start" | "end" | "allDay">;
 
 function planOf(event: Hunt, items: Reservation[]): Plan {
   return { ...wholeList(items), ...spanOf(items[0] ?? event) };
-}
-
-function sameHunter(one: Assignment, other: Assignment): boolean {
-  return one.userId === other.userId && one.guestName === other.guestName;
 }
 
 function sameSeat(one: Assignment, other: Assignment): boolean {

@@ -1,0 +1,33 @@
+import type { ReactNode } from "react";
+import { FACILITY_ICONS } from "../../constants/facilities";
+import { useTerritories } from "../../hooks/map/use-territories";
+import { dotted } from "../../utils/format";
+import { onStand, type Seating } from "../../utils/hunts/seating";
+import type { MapPin } from "../../utils/map/scene";
+import { MapCanvas } from "../map/map-canvas";
+
+export function SeatingMap({
+  stands,
+  hunters,
+  rivals,
+  onPick,
+}: Seating & { onPick(facilityId: string): void }): ReactNode {
+  const territories = useTerritories();
+  const pins = stands.map(({ id, lat, lng, name, type }): MapPin => {
+    const hunter = onStand(hunters, id);
+    const who = hunter && (hunter.guestName ?? hunter.userName);
+    return {
+      id,
+      lat,
+      lng,
+      label: dotted(name, who),
+      caption: who,
+      icon: hunter ? "account" : FACILITY_ICONS[type],
+      color: hunter ? "primary" : "outline",
+      badge: onStand(rivals, id) && { icon: "exclamation-thick", color: "danger" },
+    };
+  });
+  return (
+    <MapCanvas areas={territories} pins={pins} frame={stands} clustered={false} onPinPress={({ id }) => onPick(id)} />
+  );
+}
