@@ -14,7 +14,10 @@ async function addDocument(admin, title, folder = "Formulare", bytes = pdf) {
   return admin.call(documentRoutes.create, { body: { title, folder, fileKey: await upload(admin, bytes) } });
 }
 
-test("acceptance check 6: an admin uploads a PDF, and an opted-in member gets a push that opens the document", async ({ server, visit }) => {
+test("acceptance check 6: an admin uploads a PDF, and an opted-in member gets a push that opens the document", async ({
+  server,
+  visit,
+}) => {
   const { admin, addMember } = await server.foundGroup();
   const memberPage = await visit(await addMember(), "/news");
   const page = await visit(admin, "/more/documents");
@@ -23,14 +26,17 @@ test("acceptance check 6: an admin uploads a PDF, and an opted-in member gets a 
   await expect(field(page, "Titel")).toHaveValue("Jagdzeiten 2027");
   await page.getByRole("radio", { name: "Formulare" }).click();
   await button(page, "Hochladen").click();
-  await expect(button(page, "Formulare, 1 Dokument")).toBeVisible();
 
-  await button(memberPage, /Jagdzeiten 2027/).click();
+  await button(memberPage.getByRole("status"), /Jagdzeiten 2027/).click();
   await expect(memberPage.getByRole("heading", { name: "Jagdzeiten 2027" })).toBeVisible();
   await expect(firstPage(memberPage)).toContainText("Rehböcke ab dem ersten Mai");
+  await expect(button(page, "Formulare, 1 Dokument")).toBeVisible();
 });
 
-test("an opened document is marked, and reads and downloads after a restart without a connection", async ({ server, visit }) => {
+test("an opened document is marked, and reads and downloads after a restart without a connection", async ({
+  server,
+  visit,
+}) => {
   const { admin, addMember } = await server.foundGroup();
   await addDocument(admin, "Jagdzeiten 2026/27");
   await addDocument(admin, "Satzung");
@@ -53,11 +59,15 @@ test("an opened document is marked, and reads and downloads after a restart with
   expect(pdf.equals(await readFile(await download.path()))).toBe(true);
 });
 
-test("an admin replaces a broken file, is told why others are refused, then renames, moves and deletes", async ({ server, visit }) => {
+test("an admin replaces a broken file, is told why others are refused, then renames, moves and deletes", async ({
+  server,
+  visit,
+}) => {
   const { admin } = await server.foundGroup();
   await addDocument(admin, "Standkarte");
   const { id } = await addDocument(admin, "Entwurf", "Archiv", pdf.subarray(0, 300));
-  const page = await visit(admin, `/more/documents/${id}`);
+  const page = await visit(admin, "/more/documents");
+  await button(page, /Entwurf/).click();
   await expect(shown(page, "Dieses PDF lässt sich hier nicht anzeigen")).toBeVisible();
   await button(page, "Bearbeiten").click();
   await field(page, "Titel").fill("Satzung");
@@ -73,7 +83,10 @@ test("an admin replaces a broken file, is told why others are refused, then rena
   await attach(page, asFile("Fassung 2.pdf"));
   await button(page, "Speichern").click();
   await expect(firstPage(page)).toContainText("Rehböcke");
-  expect(await admin.call(documentRoutes.get, { params: { id } })).toMatchObject({ title: "Satzung", folder: "Formulare" });
+  expect(await admin.call(documentRoutes.get, { params: { id } })).toMatchObject({
+    title: "Satzung",
+    folder: "Formulare",
+  });
 
   await button(page, "Löschen").click();
   await answer(page, "Löschen");

@@ -1,5 +1,5 @@
 import type { PDFPageProxy } from "pdfjs-dist";
-import { useEffect, useEffectEvent, useRef, useState, type ReactNode } from "react";
+import { useEffect, useEffectEvent, useLayoutEffect, useRef, useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { COLUMN, SPACE, TARGET } from "../../constants/theme";
@@ -62,6 +62,8 @@ export function PdfPages({ uri, onFailure }: PdfPagesProps): ReactNode {
   const [pages, setPages] = useState<PDFPageProxy[]>();
   const [room, setRoom] = useState(0);
   const [zoom, setZoom] = useState(1);
+  const scroller = useRef<HTMLDivElement>(null);
+  const readingAt = useRef({ x: 0, y: 0 });
   const fail = useEffectEvent(onFailure);
   const width = Math.min(room - 2 * SPACE.sm, COLUMN.column) * zoom;
 
@@ -71,16 +73,27 @@ export function PdfPages({ uri, onFailure }: PdfPagesProps): ReactNode {
     return () => reading.abort();
   }, [uri]);
 
+  // What stood in the top left corner stays there, so zooming does not lose the line.
+  useLayoutEffect(() => {
+    scroller.current?.scrollTo(readingAt.current.x * zoom, readingAt.current.y * zoom);
+  }, [zoom]);
+
+  function zoomBy(factor: number): void {
+    const { scrollLeft = 0, scrollTop = 0 } = scroller.current ?? {};
+    readingAt.current = { x: scrollLeft / zoom, y: scrollTop / zoom };
+    setZoom(Math.min(MAX_ZOOM, Math.max(1, zoom * factor)));
+  }
+
   if (!pages) return <FileLoading />;
   return (
     <View
       style={{ flex: 1, backgroundColor: colors.field }}
       onLayout={({ nativeEvent }) => setRoom(nativeEvent.layout.width || room)}
     >
-      <div role="document" tabIndex={0} style={SCROLLER}>
+      <div ref={scroller} role="document" tabIndex={0} style={SCROLLER}>
         {room > 0 && pages.map((page) => <Page key={page.pageNumber} page={page} total={pages.length} width={width} />)}
       </div>
-      <ZoomButtons onZoom={(factor) => setZoom(Math.min(MAX_ZOOM, Math.max(1, zoom * factor)))} />
+      <ZoomButtons onZoom={zoomBy} />
     </View>
   );
 }

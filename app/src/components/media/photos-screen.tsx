@@ -23,7 +23,8 @@ export function PhotosScreen({ id, keys = id }: { id: string; keys?: string }): 
   const share = useShareAction({ key, kind: "image", name: "" });
   const all = keys.split(",");
   const index = Math.max(0, all.indexOf(key));
-  const title = t("media.photoOf", { number: index + 1, total: all.length });
+  const title =
+    all.length === 1 ? t("media.kinds.image") : t("media.photoOf", { number: index + 1, total: all.length });
   const turn = (step: number): void => setKey(all.at((index + step) % all.length) ?? key);
 
   const onKey = useEffectEvent((event: KeyboardEvent) => {

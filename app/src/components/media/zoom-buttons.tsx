@@ -13,19 +13,13 @@ export function ZoomButtons({ onZoom }: { onZoom(factor: number): void }): React
   return (
     <Row style={styles.corner}>
       <IconButton
-        icon="magnify-minus-outline"
+        icon="minus"
         label={t("media.zoomOut")}
         color="white"
         fill="remark"
         onPress={() => onZoom(1 / STEP)}
       />
-      <IconButton
-        icon="magnify-plus-outline"
-        label={t("media.zoomIn")}
-        color="white"
-        fill="remark"
-        onPress={() => onZoom(STEP)}
-      />
+      <IconButton icon="plus" label={t("media.zoomIn")} color="white" fill="remark" onPress={() => onZoom(STEP)} />
     </Row>
   );
 }

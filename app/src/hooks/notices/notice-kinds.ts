@@ -27,7 +27,11 @@ const ofShot: KindOfNotice = {
 
 export const NOTICE_KINDS: Record<NoticeKind, KindOfNotice> = {
   news: { icon: "newspaper-variant-outline", outdates: ["news"], open: ({ open }, id) => open("NewsPost", { id }) },
-  document: { icon: "file-document-outline", outdates: ["documents"], open: ({ openTab }) => openTab("More") },
+  document: {
+    icon: "file-document-outline",
+    outdates: ["documents"],
+    open: ({ open }, id) => open("Document", { id }),
+  },
   venison: { icon: "food-steak", outdates: ["board"], open: ({ openTab }) => openTab("Board") },
   joinRequest: { icon: "account-plus-outline", outdates: ["members", "waiting"], open: ({ open }) => open("Members") },
   approved: { icon: "account-check-outline", outdates: ["me"], open: ({ openTab }) => openTab("News") },
