@@ -93,15 +93,15 @@ describe("facilities", () => {
   });
 
   test.each([
-    ["closing", facilityRoutes.update, { closed: true }, "standClosed"],
-    ["making unreservable", facilityRoutes.update, { reservable: false }, "standUnreservable"],
-    ["deleting", facilityRoutes.remove, undefined, "standDeleted"],
-  ])("%s a stand cancels its reservations, tells the holder and allows no new one", async (_, route, body, kind) => {
+    ["closing a stand", facilityRoutes.update, { closed: true }, "standClosed"],
+    ["making a stand unreservable", facilityRoutes.update, { reservable: false }, "standUnreservable"],
+    ["deleting a stand", facilityRoutes.remove, undefined, "standDeleted"],
+  ])("%s cancels its reservations, tells the holder and allows no new one", async (_, route, body, kind) => {
     const stand = await place();
     const slot = { facilityId: stand.id, start: "2027-05-12T04:00:00Z", end: "2027-05-12T07:00:00Z" };
     await member.call(reservationRoutes.create, { body: slot });
     await admin.call(route, { params: { id: stand.id }, body });
-    expect((await member.call(reservationRoutes.list)).items).toEqual([]);
+    expect((await member.call(reservationRoutes.mine)).items).toEqual([]);
     expect(await noticesAbout(member, stand)).toEqual([kind]);
     expect(await outcome(member.attempt(reservationRoutes.create, { body: slot }))).toMatch(/^40[49]/);
   });

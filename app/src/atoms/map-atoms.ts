@@ -3,7 +3,8 @@ import { atom } from "jotai";
 import { storedAtom } from "./stored-atom";
 
 export type MapBase = "sketch" | "standard" | "satellite";
-export type MapLayer = FacilityType | "sightings";
+/** A stand that is taken today lies in that layer, and not in its type's. */
+export type MapLayer = FacilityType | "taken" | "sightings";
 
 /** Null until the user was asked. */
 export const googleConsentAtom = storedAtom<boolean | null>("googleConsent", null);

@@ -70,8 +70,14 @@ function MeasuredMap(props: MapCanvasProps & { size: Size }): ReactNode {
     [props.frame, areas, pins],
   );
   const position = useOwnPosition(!still);
-  const [camera, setCamera] = useCamera({ frame, size, position, hasTiles, startsAtUser: props.startsAtUser });
-  const { markers, clusters } = useMarkers({ areas, pins, clustered }, camera, size);
+  const [camera, setCamera] = useCamera({
+    frame,
+    size,
+    position,
+    startsWide: hasTiles || !props.onPinDrop,
+    startsAtUser: props.startsAtUser,
+  });
+  const { markers, clusters } = useMarkers({ areas, pins, clustered, hasTiles }, camera, size);
   const [heap, setHeap] = useState<MapPin[]>();
 
   const obey = useEffectEvent((move: typeof steer) => move && setCamera(move(camera, size)));

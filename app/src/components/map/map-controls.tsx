@@ -7,6 +7,7 @@ import type { MapBaseChoice } from "../../hooks/map/use-map-base";
 import { locate } from "../../hooks/map/use-own-position";
 import { centredOn, ZOOM, type Camera, type Size } from "../../utils/map/projection";
 import { IconButton } from "../common/icon-button";
+import { GoogleConsentCard } from "./google-consent-card";
 import { MapPanel } from "./map-panel";
 import { MapViewDialog } from "./map-view-dialog";
 import { NorthArrow, ScaleBar } from "./sketch-legend";
@@ -31,7 +32,9 @@ interface Props extends MapSlots {
 export function MapControls({ camera, size, choice, onSketch, onCamera, onGoTo, top, bottom }: Props): ReactNode {
   const { t } = useTranslation();
   const [choosing, setChoosing] = useState(false);
-  const direction = size.height < (bottom ? 600 : 320) ? styles.across : undefined;
+  const card =
+    choice.googleOffered && choice.consent === null ? <GoogleConsentCard onAnswer={choice.setConsent} /> : bottom;
+  const direction = size.height < (card ? 600 : 320) ? styles.across : undefined;
 
   function goTo(point: Point): void {
     onCamera(centredOn(point, Math.max(camera.zoom, ZOOM.closeUp - 1)));
@@ -74,7 +77,7 @@ export function MapControls({ camera, size, choice, onSketch, onCamera, onGoTo, 
         </View>
         {onSketch && !(direction && size.width < 390) && <ScaleBar camera={camera} />}
       </View>
-      {bottom ? <View style={styles.bottom}>{bottom}</View> : null}
+      {card ? <View style={styles.bottom}>{card}</View> : null}
       {choosing && <MapViewDialog choice={choice} centre={camera} onGoTo={goTo} onClose={() => setChoosing(false)} />}
     </View>
   );

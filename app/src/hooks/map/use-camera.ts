@@ -10,8 +10,8 @@ interface Start {
   position: Point | undefined;
   /** Starts at the position if that lies in the frame. */
   startsAtUser?: boolean;
-  /** Tiles show the whole country to find a place in. Blank paper is more use at a territory's scale. */
-  hasTiles: boolean;
+  /** With nothing to frame it shows the whole country, to find a place in, or else a territory's worth, to draw on. */
+  startsWide: boolean;
 }
 
 /** Until it is first set, the camera follows the frame, which may still be loading. */
@@ -20,14 +20,14 @@ export function useCamera({
   size,
   position,
   startsAtUser,
-  hasTiles,
+  startsWide,
 }: Start): [Camera, (camera: Camera) => void] {
   const [moved, setMoved] = useState<Camera>();
   const framed = useMemo(() => (frame.length > 0 ? framing(frame, size) : undefined), [frame, size]);
   const isAtUser = position && (!framed || (startsAtUser && within(boundsInView(framed, size), position)));
   const { lat, lng, zoom } = isAtUser
     ? centredOn(position, ZOOM.closeUp - 1)
-    : (framed ?? centredOn(MIDDLE_OF_GERMANY, hasTiles ? 5.5 : 13));
+    : (framed ?? centredOn(MIDDLE_OF_GERMANY, startsWide ? 5.5 : 13));
   const start = useMemo(() => ({ lat, lng, zoom }), [lat, lng, zoom]);
   return [moved ?? start, setMoved];
 }

@@ -1,6 +1,7 @@
 import { hectaresOf, innerPoint } from "@waidkreis/contracts/rules/polygon";
 import { useMemo } from "react";
 import { useTranslation } from "react-i18next";
+import { TOWNS } from "../../constants/towns";
 import { indexPins, type Cluster } from "../../utils/map/clusters";
 import { writeHectares } from "../../utils/map/coordinates";
 import { lettered, type AreaName } from "../../utils/map/lettering";
@@ -12,11 +13,15 @@ interface Content {
   areas: MapArea[];
   pins: MapPin[];
   clustered: boolean;
+  hasTiles: boolean;
 }
+
+const TOWNS_UP_TO_ZOOM = 11;
+const TOWN_MARKERS = TOWNS.map(([label, lat, lng]): MapPin => ({ id: label, label, lat, lng, look: "town" }));
 
 /** The pins, clusters and territory names that lie in and around the view. */
 export function useMarkers(
-  { areas, pins, clustered }: Content,
+  { areas, pins, clustered, hasTiles }: Content,
   camera: Camera,
   size: Size,
 ): { markers: MapPin[]; clusters: Cluster[] } {
@@ -55,6 +60,7 @@ export function useMarkers(
       label: `${count} ${wording}`,
     }));
     const near = names.filter(({ marker }) => within(bounds, marker));
-    return { markers: lettered([...singles, ...counted], near, camera.zoom), clusters };
-  }, [findPins, names, camera, size, t]);
+    const towns = hasTiles || camera.zoom > TOWNS_UP_TO_ZOOM ? [] : TOWN_MARKERS.filter((town) => within(bounds, town));
+    return { markers: lettered([...singles, ...counted], near, towns, camera.zoom), clusters };
+  }, [findPins, names, camera, size, hasTiles, t]);
 }

@@ -24,8 +24,8 @@ function overlap(one: Box, other: Box): boolean {
   );
 }
 
-/** Gives the pins their captions and the territories their names, wherever those cover nothing else. */
-export function lettered(pins: MapPin[], names: AreaName[], zoom: number): MapPin[] {
+/** Gives the pins their captions, and territories and towns their names, wherever those cover nothing else. */
+export function lettered(pins: MapPin[], names: AreaName[], towns: MapPin[], zoom: number): MapPin[] {
   const { disc, caption, name } = MARKER_SIZES;
   const taken: Box[] = pins.map((pin) => ({ ...project(pin, zoom), width: disc, height: disc }));
   const isFree = (box: Box): boolean => !taken.some((other) => overlap(box, other));
@@ -53,5 +53,10 @@ export function lettered(pins: MapPin[], names: AreaName[], zoom: number): MapPi
     return { ...marker, ...unproject(box, zoom) };
   });
 
-  return [...placed, ...captioned];
+  const landmarks = towns.filter((town) => {
+    const box = { ...project(town, zoom), width: town.label.length * 7 + 12, height: disc };
+    return isFree(box) && taken.push(box);
+  });
+
+  return [...landmarks, ...placed, ...captioned];
 }

@@ -38,8 +38,8 @@ export interface MapPin extends Point {
   warning?: PinMark;
   /** A selected pin is never part of a cluster. */
   selected?: boolean;
-  /** A handle can be dragged. Names and the user's position take no taps. */
-  look?: "disc" | "handle" | "cluster" | "name" | "position";
+  /** A handle can be dragged. Names, towns and the user's position take no taps. */
+  look?: "disc" | "handle" | "cluster" | "name" | "town" | "position";
 }
 
 export interface PaintedArea extends Shape {
@@ -86,11 +86,11 @@ export interface GoogleMapProps extends MapBaseProps {
 export const OVERSCAN = 192;
 
 export function takesTaps({ look }: Pick<MapPin, "look">): boolean {
-  return look !== "name" && look !== "position";
+  return look !== "name" && look !== "town" && look !== "position";
 }
 
 export function layerOf({ look, selected }: Pick<MapPin, "look" | "selected">): number {
-  if (look === "name") return 1;
+  if (look === "name" || look === "town") return 1;
   return selected || look === "position" ? 3 : 2;
 }
 

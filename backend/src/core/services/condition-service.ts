@@ -50,7 +50,7 @@ export function recordCheck(context: Context, actor: Actor, fields: NewSafetyChe
     find: async (tx, id) => (await listChecks(tx, groupId, fields.facilityId)).find((check) => check.id === id),
     async create(tx, id) {
       found(await facilityRecords.lock(tx, groupId, fields.facilityId));
-      if (fields.checkedOn > dayOf(context.now(), actor.timeZone)) throw invalid({ checkedOn: "inFuture" });
+      if (fields.checkedOn > dayOf(context.now(), actor.timeZone)) throw invalid({ checkedOn: "checkInFuture" });
       const check = { ...fields, id, createdAt: iso(context.now()) };
       await checkRecords.insert(tx, { ...check, groupId, userId: actor.id });
       await refreshCheckedOn(tx, fields.facilityId);

@@ -33,12 +33,26 @@ function AreaName({ label, caption }: Face): ReactNode {
   );
 }
 
+function Town({ label }: Face): ReactNode {
+  return (
+    <View style={styles.target}>
+      <Icon name="record-circle-outline" color="quiet" size={12} />
+      <View style={[styles.captionRoom, styles.belowDot]}>
+        <AppText variant="tiny" color="quiet" allowFontScaling={false}>
+          {label}
+        </AppText>
+      </View>
+    </View>
+  );
+}
+
 /** What a marker looks like, on every base and in lists. Its middle is its place. */
 export function MarkerFace(face: Face): ReactNode {
   const { look = "disc", icon = "map-marker", text, color = "primary", caption, badge, warning, selected } = face;
   const colors = useColors();
   const { rim, own, ownHalo, lettering } = useMapColors();
   if (look === "name") return <AreaName {...face} />;
+  if (look === "town") return <Town {...face} />;
 
   const fill = { disc: colors[color], handle: colors[color], cluster: lettering, position: own }[look];
   return (
@@ -94,6 +108,7 @@ const styles = StyleSheet.create({
     alignItems: "center",
     pointerEvents: "none",
   },
+  belowDot: { top: TARGET / 2 + 6 },
   belowRing: { top: TARGET + 1 },
   caption: { borderRadius: RADIUS, overflow: "hidden", paddingHorizontal: SPACE.xs, paddingVertical: 1 },
   name: { ...MARKER_SIZES.name, justifyContent: "center" },
