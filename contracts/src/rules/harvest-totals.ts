@@ -1,11 +1,12 @@
-import type { HarvestFacts, HarvestLine, HarvestTotals } from "../schemas/harvest";
+import type { HarvestFacts, HarvestLine, HarvestReport, HarvestTotals } from "../schemas/harvest";
 import { ALL_SPECIES, classesOf, UNKNOWN_CLASS } from "./species";
-import { lightOf } from "./traffic-light";
+import { lightOf, type Quota } from "./traffic-light";
 
 export type GameClass = Pick<HarvestFacts, "species" | "ageClass">;
 type Heads = Pick<HarvestFacts, "category" | "count">;
+type Entry = GameClass & Heads & Pick<HarvestReport, "status"> & { seasonYear: number };
 
-export const NO_HEADS: HarvestTotals = { shot: 0, fallen: 0, wolfKill: 0 };
+const NO_HEADS: HarvestTotals = { shot: 0, fallen: 0, wolfKill: 0 };
 
 export function classKey({ species, ageClass }: GameClass): string {
   return `${species}.${ageClass}`;
@@ -48,4 +49,23 @@ export function withReports(lines: HarvestLine[], reports: (GameClass & Heads)[]
     byClass.set(classKey(report), { ...line, ...sumTotals([line, totalsOf(report)]) });
   }
   return overviewOf([...byClass.values()]);
+}
+
+export function bookedHeads({ status, count }: Entry): number {
+  return status === "booked" ? count : 0;
+}
+
+/** The shots that a new or changed report adds to its season and class. Only these need room under the target. */
+export function addedShots(before: Entry | undefined, after: Entry): number {
+  if (after.category !== "shot") return 0;
+  const countedThere =
+    before?.category === "shot" && before.seasonYear === after.seasonYear && classKey(before) === classKey(after);
+  return bookedHeads(after) - (countedThere ? bookedHeads(before) : 0);
+}
+
+/** The sum of all targets, and the shots that count against them. */
+export function jointQuota(lines: HarvestLine[]): Quota {
+  const planned = lines.filter(({ target }) => target !== null);
+  const target = planned.reduce((heads, line) => heads + (line.target ?? 0), 0);
+  return { target: planned.length > 0 ? target : null, shot: sumTotals(planned).shot };
 }

@@ -40,6 +40,12 @@ export const newHarvestReport = harvestFacts.extend({
 
 export const harvestChanges = changesOf(harvestFacts);
 
+/** Those facts of a report in which it differs from the other. */
+export function factsUnlike(report: HarvestFacts, other: HarvestFacts): Partial<HarvestFacts> {
+  const fields = harvestFacts.keyof().options.filter((field) => report[field] !== other[field]);
+  return Object.fromEntries(fields.map((field) => [field, report[field]]));
+}
+
 const storedFacts = harvestFacts.extend({ remark: z.string(), shooterName: z.string(), tagNumber: z.string() });
 
 export const harvestReport = storedFacts.extend({

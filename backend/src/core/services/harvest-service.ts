@@ -2,7 +2,7 @@ import { harvestProblems, isClosed, mayCorrect, withImplied } from "@waidkreis/c
 import { seasonYearOf, type HuntingCalendar } from "@waidkreis/contracts/rules/season";
 import { iso } from "@waidkreis/contracts/rules/time";
 import {
-  harvestFacts,
+  factsUnlike,
   type HarvestFacts,
   type HarvestReport,
   type HarvestRevision,
@@ -87,11 +87,6 @@ export async function fileReport(
     },
   });
   return reportResponse(stored, actor);
-}
-
-function factsUnlike(report: HarvestFacts, other: HarvestFacts): Partial<HarvestFacts> {
-  const fields = harvestFacts.keyof().options.filter((field) => report[field] !== other[field]);
-  return Object.fromEntries(fields.map((field) => [field, report[field]]));
 }
 
 /** The one way in which a stored report changes: past the quota check, and into its history. A repeat changes nothing. */

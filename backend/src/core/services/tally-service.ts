@@ -1,4 +1,4 @@
-import { classKey, overviewOf, totalsOf } from "@waidkreis/contracts/rules/harvest-totals";
+import { addedShots, bookedHeads, classKey, overviewOf, totalsOf } from "@waidkreis/contracts/rules/harvest-totals";
 import { seasonLabel, seasonYearOf, yearOfSeason, type HuntingCalendar } from "@waidkreis/contracts/rules/season";
 import { admitsShots, headsFree } from "@waidkreis/contracts/rules/traffic-light";
 import type { HarvestLine, HarvestTarget } from "@waidkreis/contracts/schemas/harvest";
@@ -23,19 +23,8 @@ export function readSeason(season: string, calendar: HuntingCalendar): number {
   return year;
 }
 
-function bookedHeads({ status, count }: HarvestReportRow): number {
-  return status === "booked" ? count : 0;
-}
-
 function count(tx: Executor, report: HarvestReportRow, sign: 1 | -1): Promise<Tally> {
   return addToTally(tx, report, totalsOf({ category: report.category, count: sign * bookedHeads(report) }));
-}
-
-function addedShots(before: HarvestReportRow | undefined, after: HarvestReportRow): number {
-  if (after.category !== "shot") return 0;
-  const countedThere =
-    before?.category === "shot" && before.seasonYear === after.seasonYear && classKey(before) === classKey(after);
-  return bookedHeads(after) - (countedThere ? bookedHeads(before) : 0);
 }
 
 /**

@@ -1,5 +1,6 @@
 import fc from "fast-check";
 import { describe, expect, test } from "vitest";
+import { courseOf } from "../harvest-course";
 import { lineFor, withReports } from "../harvest-totals";
 import { isSeason, seasonOf } from "../season";
 import { admitsShots, headsFree, lightOf } from "../traffic-light";
@@ -57,5 +58,26 @@ describe("a season", () => {
   test("is one year, or two that follow each other", () => {
     const labels = ["2027", "2027/28", "2099/00", "2027/29", "2027/2028", "27/28", "2027-28", ""];
     expect(labels.filter(isSeason)).toEqual(["2027", "2027/28", "2099/00"]);
+  });
+});
+
+describe("a season's course", () => {
+  const shots = (species, ageClass, month, shot) => ({ species, ageClass, month, shot });
+  const thisSeason = [shots("roeDeer", "buck", 5, 3), shots("roeDeer", "buck", 1, 2), shots("mallard", "any", 9, 40)];
+  const statistics = { thisSeason, lastSeason: [shots("roeDeer", "buck", 4, 1), shots("roeDeer", "kid", 9, 7)] };
+  const lines = [{ ...lineFor([], thisSeason[0]), target: 8 }, lineFor([], thisSeason[2])];
+
+  test("adds up from the first month, and holds against the targets only the shots that count against them", () => {
+    expect(courseOf(statistics, lines, BERLIN)).toEqual({
+      months: [4, 5, 6, 7, 8, 9, 10, 11, 12, 1, 2, 3],
+      target: 8,
+      thisSeason: [0, 3, 3, 3, 3, 3, 3, 3, 3, 5, 5, 5],
+      lastSeason: Array(12).fill(1),
+    });
+  });
+
+  test("of a species without targets takes all its shots", () => {
+    const course = courseOf(statistics, lines, BERLIN, "mallard");
+    expect([course.target, course.thisSeason.at(-1)]).toEqual([null, 40]);
   });
 });

@@ -1,0 +1,72 @@
+import { harvestRoutes } from "@waidkreis/contracts/routes/harvest";
+import { addedShots, lineFor } from "@waidkreis/contracts/rules/harvest-totals";
+import { seasonOf, yearOfSeason } from "@waidkreis/contracts/rules/season";
+import { admitsShots } from "@waidkreis/contracts/rules/traffic-light";
+import { factsUnlike, type HarvestFacts, type HarvestReport } from "@waidkreis/contracts/schemas/harvest";
+import { useWatch } from "react-hook-form";
+import { useTranslation } from "react-i18next";
+import { notify } from "../../atoms/feedback-atoms";
+import { instantSoFar, reportFormSchema, valuesOf, type ReportValues } from "../../utils/harvest-form";
+import { sendOrQueue } from "../data/write";
+import { useAppForm, type AppForm } from "../form/use-app-form";
+import type { Draft } from "../form/use-draft";
+import { useNavigate } from "../routing/use-navigate";
+import { useGroup } from "../session/use-user";
+import { useHarvestWords } from "./use-harvest-words";
+import { useLights, type Lights } from "./use-lights";
+
+export interface ReportForm {
+  form: AppForm<ReportValues, HarvestFacts>;
+  values: ReportValues;
+  /** Those of the season that the form's date lies in. */
+  lights: Lights;
+  /** The form holds more shots than their target admits. */
+  blocked: boolean;
+  passOn(): Promise<void>;
+}
+
+/** Files a new report that begins as `start`, or corrects the stored one. */
+export function useReportForm(start: HarvestFacts, stored: HarvestReport | undefined): ReportForm {
+  const { t } = useTranslation();
+  const { back } = useNavigate();
+  const group = useGroup();
+  const words = useHarvestWords();
+
+  async function save(facts: HarvestFacts, draft: Draft, passOn = false): Promise<void> {
+    const options = { label: words.report(facts), draft };
+    if (stored) {
+      const input = { params: { id: stored.id }, body: factsUnlike(facts, start) };
+      await sendOrQueue(harvestRoutes.update, input, { ...options, success: t("common.saved") });
+    } else {
+      const filed = await sendOrQueue(harvestRoutes.create, { body: { ...facts, id: draft.newId, passOn } }, options);
+      if (filed)
+        notify(
+          filed.status === "waiting" ? t("harvest.passOn.done") : t("harvest.form.filed", { label: options.label }),
+        );
+    }
+    back();
+  }
+
+  const form = useAppForm({
+    schema: reportFormSchema(group.timeZone),
+    defaultValues: valuesOf(start, group.timeZone),
+    onSubmit: save,
+  });
+  const values = useWatch({ control: form.control }) as ReportValues;
+  const season = seasonOf(instantSoFar(values, group.timeZone), group);
+  const lights = useLights(season, form.draft.itemId);
+  const added = addedShots(stored && { ...stored, seasonYear: yearOfSeason(stored.season) }, {
+    ...values,
+    count: Number(values.count) || 1,
+    status: stored?.status ?? "booked",
+    seasonYear: yearOfSeason(season),
+  });
+
+  return {
+    form,
+    values,
+    lights,
+    blocked: !admitsShots(lineFor(lights.data ?? [], values), added),
+    passOn: () => form.submit((facts, draft) => save(facts, draft, true)),
+  };
+}

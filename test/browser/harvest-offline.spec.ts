@@ -1,0 +1,91 @@
+import { answer, button, expect, field, installed, INSTALLED, shown, test } from "./fixtures";
+import { beginYearling, choose, groupWithYearlings, light, submit } from "./roe-yearlings";
+
+const queued = (page) => button(page, /Rehwild · Jährling, erlegt.*Wartet auf Versand/);
+
+/** Queues a shot for the last free head, which the admin then takes, and leads to the refusal in the outbox. */
+async function loseLastHead({ member, shoot }, visit) {
+  const page = await visit(member, "/more/harvest/mine");
+  await beginYearling(page);
+  await expect(light(page, "gelb")).toBeVisible();
+  await page.context().setOffline(true);
+  await field(page, "Bemerkung").fill("Am Mühlenbach");
+  await field(page, "Gewicht, aufgebrochen").fill("12,5");
+  await submit(page);
+  await expect(queued(page)).toBeVisible();
+  await shoot(1);
+  await page.context().setOffline(false);
+  await expect(page.getByRole("dialog")).toContainText("Das Soll würde überschritten: 10 von 10");
+  await answer(page, "Zum Postausgang");
+  return page;
+}
+
+test("a report filed offline is still queued after a reload offline, moves the light, and is stored once on reconnect", async ({
+  server,
+  visit,
+}) => {
+  const { member, membersReports } = await groupWithYearlings(server, 7);
+  const page = await visit(member, "/more/harvest/mine", INSTALLED);
+  await installed(page);
+  await page.waitForFunction(() => Object.values(localStorage).some((stored) => stored.includes('"light":"green"')));
+  await page.context().setOffline(true);
+  await beginYearling(page);
+  await expect(light(page, "grün")).toBeVisible();
+  await submit(page);
+  await expect(queued(page)).toBeVisible();
+
+  await page.clock.setSystemTime(Date.now() + 3.5 * 3_600_000);
+  await page.reload();
+  await expect(queued(page)).toBeVisible();
+  await button(page, "Was ist noch frei?").click();
+  await expect(light(page, "gelb")).toBeVisible();
+  await expect(shown(page, "Stand: vor 3 Std. · mit deiner ungesendeten Meldung")).toBeVisible();
+  expect(await membersReports()).toEqual([]);
+
+  await page.context().setOffline(false);
+  await expect(shown(page, /Stand: gerade eben$/)).toBeVisible();
+  await expect(shown(page, "8 von 10")).toBeVisible();
+  expect(await membersReports()).toHaveLength(1);
+});
+
+test("the last free head is stored but the reply is lost: the retry counts once and is no refusal", async ({
+  server,
+  visit,
+}) => {
+  const { member, membersReports } = await groupWithYearlings(server, 9);
+  const page = await visit(member, "/more/harvest/mine");
+  const statuses = [];
+  await page.route("**/api/harvest/reports", async (route) => {
+    const response = await route.fetch();
+    await (statuses.push(response.status()) === 1 ? route.abort() : route.fulfill({ response }));
+  });
+  await beginYearling(page);
+  await submit(page);
+  await expect.poll(() => statuses, { timeout: 20_000 }).toEqual([200, 200]);
+  await expect(button(page, /Rehwild · Jährling, erlegt/)).toHaveCount(1);
+  await expect(queued(page)).toBeHidden();
+  expect(await membersReports()).toMatchObject([{ status: "booked" }]);
+});
+
+test("another member takes the last head while a report is queued: its author is told, and can edit it with nothing lost", async ({
+  server,
+  visit,
+}) => {
+  const group = await groupWithYearlings(server, 9);
+  const page = await loseLastHead(group, visit);
+  await page.reload();
+  await button(page, "Bearbeiten").click();
+  await expect(light(page, "rot")).toBeVisible();
+  await choose(page, "Rehbock");
+  await submit(page);
+  await expect(shown(page, "Alles gesendet")).toBeVisible();
+  expect(await group.membersReports()).toMatchObject([{ ageClass: "buck", remark: "Am Mühlenbach", weightKg: 12.5 }]);
+});
+
+test("a shot refused in the outbox is passed on from there", async ({ server, visit }) => {
+  const group = await groupWithYearlings(server, 9);
+  const page = await loseLastHead(group, visit);
+  await button(page, "An die Admins weitergeben").click();
+  await expect(shown(page, "Alles gesendet")).toBeVisible();
+  expect(await group.membersReports()).toMatchObject([{ status: "waiting", remark: "Am Mühlenbach", weightKg: 12.5 }]);
+});
