@@ -31,6 +31,7 @@ describe("contacts", () => {
       "every cell in quotation marks": CLEAN.replace(/[^;\n]+/g, '"$&"'),
       "spaces around the cells": CLEAN.replaceAll(";", "\u00a0; "),
       "a title with commas, and empty rows": `Name, Ort, Stand 2027\n;;;\n\n${HEADINGS}\n;;;\n${ROW}\n;;;\n`,
+      "a title that starts like a picture file": `BMEL-Kontakte\n${CLEAN}`,
       "a total below it": `${CLEAN};Summe: 1;;`,
       "headings repeated for printing": `${CLEAN}${HEADINGS}\n`,
       "a number protected by a formula": CLEAN.replace("01712345678", '="01712345678"'),
@@ -70,7 +71,7 @@ describe("contacts", () => {
 
   test("a second number and a person's company go to the note, and a company alone is the name", async () => {
     const file =
-      "Firma;Name;Telefon;Mobil;Bemerkung\nLandkreis;Dr. Voß;05841 120;0171 5555;werktags\nVeterinäramt;;-;0171 6666;";
+      "Firma;Ansprechpartner;Telefon;Mobil;Bemerkung\nLandkreis;Dr. Voß;05841 120;0171 5555;werktags\nVeterinäramt;;-;0171 6666;";
     expect((await contacts(file)).items).toMatchObject([
       { name: "Dr. Voß", phone: "05841 120", note: "Landkreis\nMobil: 0171 5555\nwerktags" },
       { name: "Veterinäramt", phone: "0171 6666", note: "" },

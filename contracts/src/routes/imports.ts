@@ -38,7 +38,7 @@ export const importRefusals = {
   importDamaged: [400, "The file is damaged or incomplete. Save or export it again."],
   importDamagedAt: [400, "The file's XML is damaged or incomplete near line {line}. Save or export it again."],
   importNotJson: [400, "The file is not valid JSON: it is damaged or incomplete. Export it again."],
-  importOpenQuote: [400, "A quotation mark in row {row} is not closed. Remove it, or save the list as .xlsx."],
+  importOpenQuote: [400, "A quotation mark in row {row} is out of place. Remove it, or save the list as .xlsx."],
   importNoNameColumn: [400, 'No column is headed "Name", "Last name" or "Company". Add a row of headings.'],
   importNoEmailColumn: [400, 'No column is headed "E-mail". Add a row of headings.'],
   importTooDeep: [400, "The file is nested more than {limit} levels deep."],

@@ -6,6 +6,7 @@ import { notify } from "../../atoms/feedback-atoms";
 import { send } from "../../hooks/data/write";
 import { useTicks } from "../../hooks/imports/use-ticks";
 import { useNavigate } from "../../hooks/routing/use-navigate";
+import { roleLook } from "../../utils/contact-directory";
 import { dotted } from "../../utils/format";
 import { ImportFlow, type ReadFile } from "./import-flow";
 import { ImportReview } from "./import-review";
@@ -19,7 +20,11 @@ function ContactReview(file: ReadFile<ContactPreview>): ReactNode {
   const { back } = useNavigate();
   const ticks = useTicks();
   const { items } = file.preview;
-  const offers = items.map((item) => ({ item, label: item.name, hint: dotted(item.role, item.phone, item.email) }));
+  const offers = items.map((item) => ({
+    item,
+    label: item.name,
+    hint: dotted(item.role && roleLook(item.role, t).label, item.phone, item.email),
+  }));
 
   async function save(): Promise<void> {
     const { added } = await send(importRoutes.saveContacts, { body: { items: items.filter(ticks.isTicked) } });

@@ -1,5 +1,5 @@
 import { importRoutes } from "@waidkreis/contracts/routes/imports";
-import type { FacilityType } from "@waidkreis/contracts/schemas/facilities";
+import { facilityType, type FacilityType } from "@waidkreis/contracts/schemas/facilities";
 import type { MapPreview } from "@waidkreis/contracts/schemas/imports";
 import { useMemo, useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
@@ -9,8 +9,11 @@ import { send } from "../../hooks/data/write";
 import { useTicks } from "../../hooks/imports/use-ticks";
 import { useNavigate } from "../../hooks/routing/use-navigate";
 import { dotted } from "../../utils/format";
+import { Field } from "../common/fields/field";
+import { Select } from "../common/select";
 import { ImportFlow, type ReadFile } from "./import-flow";
 import { ImportReview } from "./import-review";
+import { SelectionMap } from "./selection-map";
 
 export function MapImportScreen(): ReactNode {
   return <ImportFlow kind="map" route={importRoutes.previewMap} Review={MapReview} />;
@@ -21,7 +24,7 @@ function MapReview(file: ReadFile<MapPreview>): ReactNode {
   const format = useFormat();
   const { back } = useNavigate();
   const ticks = useTicks();
-  const [usualType] = useState<FacilityType>("hide");
+  const [usualType, setUsualType] = useState<FacilityType>("hide");
   const { territories, facilities } = file.preview;
   const selection = useMemo(
     () => ({
@@ -45,7 +48,11 @@ function MapReview(file: ReadFile<MapPreview>): ReactNode {
     },
     {
       title: t("imports.map.facilities"),
-      offers: facilities.map((item) => ({ item, label: item.name, hint: "" })),
+      offers: facilities.map((item) => ({
+        item,
+        label: item.name,
+        hint: t(`facilities.types.${item.type ?? usualType}`),
+      })),
     },
   ];
 
@@ -55,5 +62,19 @@ function MapReview(file: ReadFile<MapPreview>): ReactNode {
     back();
   }
 
-  return <ImportReview file={file} lists={lists} ticks={ticks} onSave={save} />;
+  return (
+    <ImportReview file={file} lists={lists} ticks={ticks} onSave={save}>
+      <SelectionMap selection={selection} />
+      {facilities.some(({ type, known }) => !type && !known) && (
+        <Field label={t("imports.map.usualType")}>
+          <Select
+            label={t("imports.map.usualType")}
+            options={facilityType.options.map((value) => ({ value, label: t(`facilities.types.${value}`) }))}
+            value={usualType}
+            onChange={setUsualType}
+          />
+        </Field>
+      )}
+    </ImportReview>
+  );
 }

@@ -21,9 +21,9 @@ type Step = keyof Checklist;
 const STEPS = checklist.keyof().options;
 
 const WAYS: Record<Step, { byHand(navigate: Navigate): void; fromFile?: "MapImport" | "MemberImport" }> = {
-  territory: { byHand: ({ openTab }) => openTab("Map"), fromFile: "MapImport" },
+  territory: { byHand: ({ open }) => open("TerritoryEditor"), fromFile: "MapImport" },
   stands: { byHand: ({ openTab }) => openTab("Map"), fromFile: "MapImport" },
-  targets: { byHand: ({ openTab }) => openTab("More") },
+  targets: { byHand: ({ open }) => open("HarvestOverview") },
   members: { byHand: ({ open }) => open("Invite"), fromFile: "MemberImport" },
 };
 

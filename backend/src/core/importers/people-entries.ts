@@ -51,22 +51,23 @@ export function inviteeEntry(row: TableRow): Entry<Invitee> {
   return entryOf(row, invitee, { name: personIn(row), email: addressIn(row) });
 }
 
-/** A contact has one number and one address. Further ones go to its note, and so does a person's company. */
+/** A contact has one name, one number and one address. Further ones, such as a person's company, go to its note. */
 export function contactEntry(row: TableRow): Entry<ContactFields> {
-  const [person, company, role] = [personIn(row), row.text("company"), row.text("role")];
+  const [name = "", ...otherNames] = [personIn(row), row.text("contactPerson"), row.text("company")].filter(Boolean);
+  const role = row.text("role");
   const phones = row.lines("phone").map((cell) => ({ ...cell, typed: cell.text, text: completedPhone(cell.text) }));
   const further = [...phones.slice(1), ...row.lines("email").slice(1)];
   const notes = [
-    person && company,
+    ...otherNames,
     ...further.map(({ heading, text }) => `${heading}: ${text}`),
     ...row.lines("note").map(({ text }) => text),
   ];
   const entry = entryOf(row, contactFields, {
-    name: person || company,
+    name,
     role: knownRole(role) ?? role,
     phone: phones[0]?.text ?? "",
     email: addressIn(row),
-    note: notes.filter(Boolean).join("\n"),
+    note: notes.join("\n"),
   });
   const completed = phones.find(({ typed, text }) => typed !== text);
   return entry.item && completed ? { ...entry, finding: { code: "phoneCompleted", value: completed.text } } : entry;

@@ -1,6 +1,5 @@
 import { IMPORT_LIMITS } from "@waidkreis/contracts/rules/import-limits";
 import { LIMITS, MEGABYTE } from "@waidkreis/contracts/rules/limits";
-import { fileTypeFromBuffer } from "file-type";
 import Papa from "papaparse";
 import { Refusal } from "../refusal";
 import { textOf, tidy, tidyLines } from "./file-text";
@@ -32,6 +31,8 @@ interface Header {
   columns: (Column | undefined)[];
 }
 
+// A workbook with a password starts like an old .xls one.
+const XLS_OR_PDF = /^(\xd0\xcf\x11\xe0|%PDF)/;
 const SEPARATORS = [";", ",", "\t", "|"];
 const TOTAL = /^(summe|gesamt(summe)?|anzahl|total)[:\s\d]*$/i;
 const ROWS_ABOVE_HEADER = 50;
@@ -119,9 +120,7 @@ function workbookTable(sheets: Sheet[], needed: Column[]): Table | undefined {
 /** Reads .xlsx or CSV. Without a heading of one of the `needed` kinds there is no table. */
 export async function readTable(bytes: Buffer, needed: Column[]): Promise<Table | undefined> {
   if (isZip(bytes)) return workbookTable(await readWorkbook(bytes), needed);
-  // The byte-order mark of UTF-16 passes for the start of an MPEG audio frame.
-  const type = await fileTypeFromBuffer(bytes);
-  if (type && type.mime !== "audio/mpeg") throw new Refusal("importNotATable");
+  if (XLS_OR_PDF.test(bytes.toString("latin1", 0, 4))) throw new Refusal("importNotATable");
   const text = textOf(bytes).replace(/\r\n?/g, "\n");
   // Excel obeys such a first line and does not count it as a row.
   return csvTable(text.replace(/^sep=.\n/i, ""), needed);

@@ -1,12 +1,13 @@
 import { foldSpelling } from "@waidkreis/contracts/rules/search";
 
-const WHOSE = "(privat|private|dienstlich|dienstl|geschaftlich|gesch|buro|home|work|business|mobil|festnetz)?";
+const WHOSE = "(private?|dienstl(ich)?|gesch(aftlich)?|buro|home|work|business|mobil|festnetz|primar[ey]|value)?";
 
 /** German and English headings, in folded spelling and with nothing but their letters. */
 const HEADINGS = {
   firstName: /^(vornamen?|rufname|firstname|givenname|forename)$/,
   lastName: /^(nachname|familienname|zuname|lastname|surname|familyname)$/,
-  name: /^((vor|nach|und|name)*name|(voller|vollstandiger|anzeige|kontakt|full|display|contact)name|ansprechpartner(in)?|kontaktperson|contactperson)$/,
+  name: /^((vor|nach|und|name)*name|(voller|vollstandiger|anzeige|kontakt|full|display|contact)name)$/,
+  contactPerson: /^(ansprech(partner(in)?|person)|kontaktperson|contactperson)$/,
   company: /^(firma|firmenname|organi[sz]ation|behorde|einrichtung|institution|company)$/,
   role: /^(rolle|funktion|aufgabe|kategorie|zustandigkeit|zustandigfur|position|role|function|category|jobtitle)$/,
   email: new RegExp(`^${WHOSE}e?mail(adresse|address|adr)?${WHOSE}$`),

@@ -83,7 +83,7 @@ export async function previewMap({ db }: Context, actor: Actor, file: Buffer): P
 }
 
 export async function previewContacts({ db }: Context, actor: Actor, file: Buffer): Promise<ContactPreview> {
-  const table = await readTable(file, ["name", "lastName", "company"]);
+  const table = await readTable(file, ["name", "lastName", "contactPerson", "company"]);
   return previewOf(entriesIn(table, contactEntry, "importNoNameColumn"), await contactStock(db, actor.groupId));
 }
 
