@@ -121,7 +121,7 @@ export async function seedNews(demo: Demo): Promise<void> {
   for (const post of posts()) await publish(demo, post);
   for (const reader of demo.members) {
     const { items } = await reader.call(noticeRoutes.list);
-    const ids = items.filter(({ topic }) => topic === "documents").map(({ id }) => id);
+    const ids = items.filter(({ kind }) => kind === "document" || kind === "approved").map(({ id }) => id);
     await reader.call(noticeRoutes.markRead, { body: { ids } });
   }
   // Whoever tries the demo has today's three pushes left.

@@ -4,6 +4,7 @@ import { ANY_FILES } from "@waidkreis/contracts/rules/media";
 import { newNewsPost, type NewsPost } from "@waidkreis/contracts/schemas/news";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
 import { useRecord } from "../../hooks/data/use-read";
 import { sendOrQueue } from "../../hooks/data/write";
 import { useAppForm } from "../../hooks/form/use-app-form";
@@ -42,7 +43,7 @@ function NewsForm({ post }: { post: NewsPost | undefined }): ReactNode {
       submitLabel={t(post ? "common.save" : "news.publish")}
     >
       <TextField control={control} name="title" label={t("news.fields.title")} />
-      <TextField control={control} name="body" label={t("news.fields.body")} multiline />
+      <TextField control={control} name="body" label={t("news.fields.body")} multiline style={styles.body} />
       <AttachmentField control={control} name="attachments" label={t("news.fields.attachments")} accept={ANY_FILES} />
       <Card>
         <SwitchField
@@ -72,3 +73,5 @@ export function NewsFormScreen({ id }: { id?: string }): ReactNode {
     </RecordEditor>
   );
 }
+
+const styles = StyleSheet.create({ body: { minHeight: 220 } });

@@ -15,7 +15,6 @@ export function MailAlertOffer(): ReactNode {
   const answer = (yes: boolean): Promise<void> => chooseMailAlerts(yes, t("notices.offer.saved"));
   return (
     <Note
-      tone="good"
       icon="email-outline"
       title={t("notices.offer.title")}
       text={t("notices.offer.text", { limit: LIMITS.pushesPerDay })}

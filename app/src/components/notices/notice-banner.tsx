@@ -3,7 +3,7 @@ import { useEffect, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { AccessibilityInfo, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { SPACE } from "../../constants/theme";
+import { SPACE, TARGET } from "../../constants/theme";
 import { NOTICE_KINDS } from "../../hooks/notices/notice-kinds";
 import { useNavigate } from "../../hooks/routing/use-navigate";
 import { AppText } from "../common/app-text";
@@ -12,6 +12,9 @@ import { Icon } from "../common/icon";
 import { IconButton } from "../common/icon-button";
 import { Column } from "../common/layout";
 import { Touchable } from "../common/touchable";
+
+/** The way back and the bell stay within reach. */
+const BELOW_HEADER = TARGET + SPACE.lg;
 
 interface Props {
   notice: Notice;
@@ -34,20 +37,20 @@ export function NoticeBanner({ notice: { kind, targetId, title }, onDismiss }: P
   }
 
   return (
-    <View style={[styles.place, { top: top + SPACE.sm }]}>
-      <Card role="status" fill="primary" gap="none" padding="xs" style={styles.banner}>
+    <View style={[styles.place, { top: top + BELOW_HEADER }]}>
+      <Card role="status" fill="remark" gap="none" padding="xs" style={styles.banner}>
         <Touchable onPress={open} style={styles.words}>
-          <Icon name={NOTICE_KINDS[kind].icon} color="onPrimary" size={28} />
+          <Icon name={NOTICE_KINDS[kind].icon} color="white" size={28} />
           <Column gap="none" grow>
-            <AppText variant="label" color="onPrimary">
+            <AppText variant="label" color="white">
               {headline}
             </AppText>
-            <AppText variant="strong" color="onPrimary" numberOfLines={2}>
+            <AppText variant="strong" color="white" numberOfLines={2}>
               {title}
             </AppText>
           </Column>
         </Touchable>
-        <IconButton icon="close" color="onPrimary" label={t("notices.dismiss")} onPress={onDismiss} />
+        <IconButton icon="close" color="white" label={t("notices.dismiss")} onPress={onDismiss} />
       </Card>
     </View>
   );

@@ -12,12 +12,12 @@ interface KindOfNotice {
 const ofReservation: KindOfNotice = {
   icon: "calendar-remove-outline",
   outdates: ["reservations", "facilities", "events"],
-  open: ({ openTab }) => openTab("Map"),
+  open: ({ open }) => open("MyReservations"),
 };
 const ofHuntPlan: KindOfNotice = {
   icon: "map-marker-account-outline",
   outdates: ["reservations", "events"],
-  open: ({ openTab }) => openTab("Calendar"),
+  open: ({ open }, id) => open("HuntPlan", { id }),
 };
 const ofShot: KindOfNotice = {
   icon: "target",
@@ -32,7 +32,7 @@ export const NOTICE_KINDS: Record<NoticeKind, KindOfNotice> = {
     outdates: ["documents"],
     open: ({ open }, id) => open("Document", { id }),
   },
-  venison: { icon: "food-steak", outdates: ["board"], open: ({ openTab }) => openTab("Board") },
+  venison: { icon: "food-steak", outdates: ["board"], open: ({ open }, id) => open("Post", { id }) },
   joinRequest: { icon: "account-plus-outline", outdates: ["members", "waiting"], open: ({ open }) => open("Members") },
   approved: { icon: "account-check-outline", outdates: ["me"], open: ({ openTab }) => openTab("News") },
   standDeleted: ofReservation,
@@ -48,7 +48,7 @@ export const NOTICE_KINDS: Record<NoticeKind, KindOfNotice> = {
   defectReported: {
     icon: "wrench-outline",
     outdates: ["facilities", "defects", "waiting"],
-    open: ({ openTab }) => openTab("Map"),
+    open: ({ open }, id) => open("Facility", { id }),
   },
   registerApproved: {
     icon: "handshake-outline",

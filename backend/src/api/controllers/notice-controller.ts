@@ -13,14 +13,15 @@ import { updateUser } from "../../infrastructure/repositories/user-repository";
 import type { Router } from "../router";
 
 const FORM_TYPES = ["application/x-www-form-urlencoded", "multipart/form-data"];
+const PAGE_HEADERS = {
+  "content-type": "text/html; charset=utf-8",
+  "content-security-policy": "default-src 'none'; img-src 'self'; style-src 'unsafe-inline'; frame-ancestors 'none'",
+};
 
 function stopPage(reply: FastifyReply, user: Account | undefined, step: MailStopStep): string {
   const { headers } = reply.request;
   if (!user && !headers.accept?.includes("text/html")) throw new Refusal("stopLinkUnknown");
-  reply
-    .status(user ? 200 : 404)
-    .type("text/html; charset=utf-8")
-    .header("cache-control", "no-store");
+  reply.status(user ? 200 : 404).headers(PAGE_HEADERS);
   return mailStopPage(
     user?.language ?? (headers["accept-language"]?.startsWith("en") ? "en" : "de"),
     user ? step : "unknown",
@@ -42,7 +43,6 @@ export function noticeController({ handle, app }: Router, context: Context): voi
     const unread = await wait.answer;
     // A connection kept alive would hold up the shutdown.
     if (room.isClosed()) reply.header("connection", "close");
-    reply.header("cache-control", "no-store");
     return unread;
   });
 

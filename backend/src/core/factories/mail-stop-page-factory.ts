@@ -28,6 +28,7 @@ const STYLE = `
 @media (prefers-color-scheme: dark) { :root { --page: #0e0e0e; --card: #1c1c1c; --ink: #e0deda; --accent: #ee8a3f } }
 body { margin: 12px; background: var(--page); color: var(--ink); font: 1rem/1.45 system-ui, sans-serif }
 main { max-width: 400px; margin: 12vh auto; padding: 24px; border-radius: 5px; background: var(--card); text-align: center }
+img { border-radius: 50% }
 h1 { font-size: 1.375rem; line-height: 1.3 }
 a, button { display: block; padding: 14px 0; font: inherit; font-weight: 600; color: var(--accent) }
 button { width: 100%; border: 0; border-radius: 5px; background: var(--accent); color: var(--card); cursor: pointer }`;
