@@ -25,7 +25,7 @@ export async function seedAdverts({ admin, advertiser, day }: Demo): Promise<voi
   });
   const { id } = await place({
     title: "Saatgut für Wildacker und Blühstreifen",
-    body: "Mehrjährige Mischungen für Sandboden, ab 5 kg. Bestellung an landhandel.voss@waidkreis.test oder im Laden.",
+    body: "Mehrjährige Mischungen für Sandboden, ab 5 kg. Wir beraten dich gern im Laden in der Bahnhofstraße 12.",
     imageKey: flowers,
   });
   await admin.call(advertRoutes.review, { params: { advertId: id }, body: { approved: true } });

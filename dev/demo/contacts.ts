@@ -4,7 +4,7 @@ import type { Demo } from "./demo";
 // The numbers come from the blocks that Germany keeps free for fiction, so a tap rings nobody.
 const CONTACTS = [
   ["dogHandler", "Bernd Köhler", "0171 / 392 00-14", "", "Hannoverscher Schweißhund „Asko“. Tag und Nacht."],
-  ["dogHandler", "Maren Müller-Thies", "+49 (0)171 3920027 oder 040 66969210", "nachsuche", "Auch Kontrollsuchen."],
+  ["dogHandler", "Maren Müller-Thies", "+49 (0)171 3920027, 040 66969210", "nachsuche", "Auch Kontrollsuchen."],
   ["wolfOfficer", "Dr. Ute Lindhorst", "0171 3920033", "wolfsberatung", "Riss nicht berühren, Hunde fernhalten."],
   ["swineFever", "Veterinäramt, Rufbereitschaft", "040 66969300", "veterinaeramt", "Fundort markieren, nichts bergen."],
   ["trichinella", "Tierarztpraxis am Markt", "040 66969415", "", "Am Markt 4. Abgabe Mo und Do bis 10 Uhr."],

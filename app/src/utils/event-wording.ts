@@ -1,4 +1,5 @@
 import { eventDays } from "@waidkreis/contracts/rules/event-days";
+import { DAY_MS, millis } from "@waidkreis/contracts/rules/time";
 import { EVENT_KINDS, type EventKind, type GroupEvent } from "@waidkreis/contracts/schemas/events";
 import type { TFunction } from "i18next";
 import type { IconName } from "../constants/icons";
@@ -20,7 +21,12 @@ export function kindLook(kind: string, t: TFunction): { label: string; icon: Ico
 }
 
 export function whenOf(event: GroupEvent, format: Format, t: TFunction): string {
-  if (!event.allDay) return format.span(event);
+  const { start, end, allDay } = event;
+  // An evening that runs past midnight is still that evening.
+  if (!allDay)
+    return millis(end) - millis(start) < DAY_MS
+      ? `${format.dayAndTime(start)}–${format.time(end)}`
+      : format.span(event);
   const { first, last } = eventDays(event, format.timeZone);
   return first === last ? dotted(format.day(first), t("events.allDay")) : `${format.day(first)} – ${format.day(last)}`;
 }

@@ -8,8 +8,8 @@ import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import type * as z from "zod";
 import { useFormat } from "../../hooks/common/use-format";
+import { saveRecord } from "../../hooks/data/record-writes";
 import { useList, useRecord } from "../../hooks/data/use-read";
-import { sendOrQueue } from "../../hooks/data/write";
 import { useAppForm } from "../../hooks/form/use-app-form";
 import type { Draft } from "../../hooks/form/use-draft";
 import { useNavigate } from "../../hooks/routing/use-navigate";
@@ -52,11 +52,9 @@ function AdvertForm({ advert }: { advert?: Advert }): ReactNode {
     draft: Draft,
     submitted = !advert,
   ): Promise<void> {
-    const body = { ...values, imageKey: pictures[0]?.key ?? null };
+    const body = { ...values, imageKey: pictures[0]?.key ?? null, ...(submitted && { submitted }) };
     const success = t(submitted ? "adverts.submitted" : "common.saved");
-    const options = { label: body.title, success, draft, attachments: pictures };
-    if (advert) await sendOrQueue(advertRoutes.update, { params: { id: advert.id }, body }, options);
-    else await sendOrQueue(advertRoutes.create, { body: { ...body, id: draft.newId, submitted } }, options);
+    await saveRecord(advertRoutes, advert, body, { label: body.title, success, draft, attachments: pictures });
     back();
   }
 

@@ -3,8 +3,8 @@ import { ADVERT_REACH_KM } from "@waidkreis/contracts/rules/adverts";
 import type { Advert } from "@waidkreis/contracts/schemas/adverts";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { confirm } from "../../atoms/feedback-atoms";
 import { useFormat } from "../../hooks/common/use-format";
+import { deleteRecord } from "../../hooks/data/record-writes";
 import { useRecord } from "../../hooks/data/use-read";
 import { sendOrQueue } from "../../hooks/data/write";
 import { useQueued } from "../../hooks/outbox/use-queued";
@@ -22,7 +22,7 @@ import { PlaceMap } from "../map/place-map";
 import { QueuedItems } from "../outbox/queued-items";
 import { AdvertCard } from "./advert-card";
 
-type Step = (typeof advertRoutes)["submit" | "withdraw" | "remove"];
+type Step = (typeof advertRoutes)["submit" | "withdraw"];
 
 function take(step: Step, { id, title }: Advert, success: string): Promise<unknown> {
   return sendOrQueue(step, { params: { id } }, { label: title, success });
@@ -60,9 +60,7 @@ function AdvertDetail({ advert }: { advert: Advert }): ReactNode {
 
   async function remove(): Promise<void> {
     const question = { title: t("adverts.deleteTitle"), message: t("adverts.deleteMessage", { title }) };
-    if (!(await confirm({ ...question, confirmLabel: t("common.delete"), destructive: true }))) return;
-    await take(advertRoutes.remove, advert, t("common.deleted"));
-    back();
+    if (await deleteRecord(advertRoutes, id, { ...question, label: title })) back();
   }
 
   return (

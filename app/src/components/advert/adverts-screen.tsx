@@ -10,7 +10,9 @@ import { useQueued } from "../../hooks/outbox/use-queued";
 import { useNavigate } from "../../hooks/routing/use-navigate";
 import { periodOf, standingOf } from "../../utils/advert-wording";
 import { Button } from "../common/button";
+import { Card } from "../common/card";
 import { EmptyState } from "../common/empty-state";
+import { Icon } from "../common/icon";
 import { ListCard } from "../common/list-card";
 import { ListScreen } from "../common/list-screen";
 import { StatusTag } from "../common/status";
@@ -40,8 +42,15 @@ export function AdvertsScreen(): ReactNode {
           <ListCard
             title={advert.title}
             subtitle={periodOf(advert, format)}
-            icon="storefront-outline"
-            leading={advert.imageKey ? <Picture of={advert.imageKey} style={styles.thumbnail} /> : undefined}
+            leading={
+              advert.imageKey ? (
+                <Picture of={advert.imageKey} style={styles.thumbnail} />
+              ) : (
+                <Card fill="sand" style={styles.thumbnail}>
+                  <Icon name="storefront-outline" color="quiet" size={40} />
+                </Card>
+              )
+            }
             onPress={() => open("Advert", { id: advert.id })}
           >
             <StatusTag {...look} text={t(`adverts.status.${status}`)} />

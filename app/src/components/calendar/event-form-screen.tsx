@@ -4,8 +4,8 @@ import type { ReactNode } from "react";
 import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { useFormat } from "../../hooks/common/use-format";
+import { saveRecord } from "../../hooks/data/record-writes";
 import { useRecord } from "../../hooks/data/use-read";
-import { sendOrQueue } from "../../hooks/data/write";
 import { useAppForm } from "../../hooks/form/use-app-form";
 import { useNavigate } from "../../hooks/routing/use-navigate";
 import { blankEventValues, endsNextDay, eventFormSchema, valuesOfEvent } from "../../utils/event-form";
@@ -34,12 +34,10 @@ function EventForm({ event, day }: { event?: GroupEvent; day: string }): ReactNo
   const form = useAppForm({
     schema: eventFormSchema(timeZone),
     defaultValues: event ? valuesOfEvent(event, timeZone) : blankEventValues(day),
-    async onSubmit(body, draft) {
-      const options = { label: body.title, success: t("common.saved"), draft };
-      if (event) await sendOrQueue(eventRoutes.update, { params: { id: event.id }, body }, options);
-      else await sendOrQueue(eventRoutes.create, { body: { ...body, id: draft.newId } }, options);
-      back();
-    },
+    onSubmit: (body, draft) =>
+      saveRecord(eventRoutes, event, body, { label: body.title, draft, together: ["start", "end", "allDay"] }).then(
+        back,
+      ),
   });
   const { control } = form;
   const values = useWatch({ control });

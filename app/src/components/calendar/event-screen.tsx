@@ -2,11 +2,10 @@ import { eventRoutes } from "@waidkreis/contracts/routes/events";
 import type { GroupEvent } from "@waidkreis/contracts/schemas/events";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { confirm } from "../../atoms/feedback-atoms";
 import { addToDeviceCalendar } from "../../hooks/calendar/device-calendar";
 import { useFormat } from "../../hooks/common/use-format";
+import { deleteRecord } from "../../hooks/data/record-writes";
 import { useRecord } from "../../hooks/data/use-read";
-import { sendOrQueue } from "../../hooks/data/write";
 import { useQueued } from "../../hooks/outbox/use-queued";
 import { useNavigate } from "../../hooks/routing/use-navigate";
 import { useMay } from "../../hooks/session/use-user";
@@ -21,6 +20,7 @@ import { LinkedText } from "../common/linked-text";
 import { Loaded } from "../common/loaded";
 import { Screen } from "../common/screen";
 import { Section } from "../common/section";
+import { PlanSection } from "../hunts/plan-section";
 import { QueuedItems } from "../outbox/queued-items";
 import { ReplyCard } from "./reply-card";
 
@@ -46,9 +46,7 @@ function EventDetail({ event, refetch }: { event: GroupEvent; refetch(): Promise
 
   async function remove(): Promise<void> {
     const question = { title: t("events.deleteTitle"), message: t("events.deleteMessage", { title }) };
-    if (!(await confirm({ ...question, confirmLabel: t("common.delete"), destructive: true }))) return;
-    await sendOrQueue(eventRoutes.remove, { params: { id } }, { label: title, success: t("common.deleted") });
-    back();
+    if (await deleteRecord(eventRoutes, id, { ...question, label: title })) back();
   }
 
   return (
@@ -80,6 +78,7 @@ function EventDetail({ event, refetch }: { event: GroupEvent; refetch(): Promise
         ]}
       />
       <ReplyCard event={event} refetch={refetch} />
+      <PlanSection event={event} />
       {description ? (
         <Section title={t("events.description")}>
           <LinkedText text={description} />

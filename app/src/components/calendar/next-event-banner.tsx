@@ -1,4 +1,5 @@
 import { eventRoutes } from "@waidkreis/contracts/routes/events";
+import { isOver } from "@waidkreis/contracts/rules/slots";
 import { DAY_MS, dayOf, millis } from "@waidkreis/contracts/rules/time";
 import type { GroupEvent } from "@waidkreis/contracts/schemas/events";
 import type { ReactNode } from "react";
@@ -13,7 +14,7 @@ export function NextEventBanner(): ReactNode {
   const { t } = useTranslation();
   const { timeZone } = useFormat();
   const now = useNow();
-  const notOver = useList(eventRoutes.list).data?.filter(({ end }) => millis(end) > now) ?? [];
+  const notOver = useList(eventRoutes.list).data?.filter((event) => !isOver(event, now)) ?? [];
   const daysTo = ({ start }: GroupEvent): number =>
     (millis(dayOf(start, timeZone)) - millis(dayOf(now, timeZone))) / DAY_MS;
 

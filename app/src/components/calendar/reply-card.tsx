@@ -1,8 +1,8 @@
-import { millis } from "@waidkreis/contracts/rules/time";
+import { isOver } from "@waidkreis/contracts/rules/slots";
 import { MAX_GUESTS, replyAnswer, type GroupEvent } from "@waidkreis/contracts/schemas/events";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { useReply } from "../../hooks/calendar/use-reply";
+import { useReply, useUnsentReply } from "../../hooks/calendar/use-reply";
 import { useNow } from "../../hooks/common/use-now";
 import { useNavigate } from "../../hooks/routing/use-navigate";
 import { useMay } from "../../hooks/session/use-user";
@@ -14,13 +14,15 @@ import { Card } from "../common/card";
 import { Chips } from "../common/chips";
 import { IconButton } from "../common/icon-button";
 import { Row } from "../common/layout";
+import { OutboxStatus } from "../outbox/outbox-status";
 
 export function ReplyCard({ event, refetch }: { event: GroupEvent; refetch(): Promise<unknown> }): ReactNode {
   const { t } = useTranslation();
   const { open } = useNavigate();
   const isAdmin = useMay("admin");
-  const isOpen = millis(event.end) > useNow();
+  const isOpen = !isOver(event, useNow());
   const [own, reply] = useReply(event, refetch);
+  const unsent = useUnsentReply(event);
   const guests = own?.guests ?? 0;
   const { maybe, no } = event.replies;
 
@@ -61,6 +63,7 @@ export function ReplyCard({ event, refetch }: { event: GroupEvent; refetch(): Pr
           />
         </Row>
       )}
+      {unsent && <OutboxStatus item={unsent} />}
       <AppText color="muted">
         {dotted(
           turnoutOf(event, t),

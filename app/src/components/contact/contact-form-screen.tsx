@@ -1,11 +1,10 @@
 import { contactRoutes } from "@waidkreis/contracts/routes/contacts";
 import { CONTACT_ROLES } from "@waidkreis/contracts/rules/contact-roles";
 import { contactFields, type Contact } from "@waidkreis/contracts/schemas/contacts";
-import type { ReactNode } from "react";
+import { useEffect, useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { confirm } from "../../atoms/feedback-atoms";
+import { deleteRecord, saveRecord } from "../../hooks/data/record-writes";
 import { useRecord } from "../../hooks/data/use-read";
-import { sendOrQueue } from "../../hooks/data/write";
 import { useAppForm } from "../../hooks/form/use-app-form";
 import { useNavigate } from "../../hooks/routing/use-navigate";
 import { roleLook } from "../../utils/contact-directory";
@@ -26,24 +25,23 @@ export function ContactFormScreen({ id }: { id?: string }): ReactNode {
 function ContactForm({ contact }: { contact?: Contact }): ReactNode {
   const { t } = useTranslation();
   const { back } = useNavigate();
+  const [deleted, setDeleted] = useState(false);
   const form = useAppForm({
+    asksBeforeLeaving: !deleted,
     schema: contactFields,
     defaultValues: contact ?? { role: "", name: "", phone: "", email: "", note: "" },
-    async onSubmit(body, draft) {
-      const options = { label: body.name, success: t("common.saved"), draft };
-      if (contact) await sendOrQueue(contactRoutes.update, { params: { id: contact.id }, body }, options);
-      else await sendOrQueue(contactRoutes.create, { body: { ...body, id: draft.newId } }, options);
-      back();
-    },
+    onSubmit: (body, draft) => saveRecord(contactRoutes, contact, body, { label: body.name, draft }).then(back),
   });
   const { control } = form;
 
+  // Leaves one render later, when the form no longer guards its input.
+  useEffect(() => {
+    if (deleted) back();
+  }, [deleted, back]);
+
   async function remove({ id, name }: Contact): Promise<void> {
     const question = { title: t("contacts.deleteTitle"), message: t("contacts.deleteMessage", { name }) };
-    if (!(await confirm({ ...question, confirmLabel: t("common.delete"), destructive: true }))) return;
-    form.reset();
-    await sendOrQueue(contactRoutes.remove, { params: { id } }, { label: name, success: t("common.deleted") });
-    back();
+    setDeleted(await deleteRecord(contactRoutes, id, { ...question, label: name }));
   }
 
   return (

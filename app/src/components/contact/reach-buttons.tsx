@@ -1,7 +1,9 @@
 import { phoneNumbersIn } from "@waidkreis/contracts/rules/phone";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
 import { openOtherApp } from "../../services/other-apps";
+import { AppText } from "../common/app-text";
 import { Button } from "../common/button";
 import { Row } from "../common/layout";
 
@@ -15,8 +17,15 @@ interface Props {
 export function ReachButtons({ phone, email, subject }: Props): ReactNode {
   const { t } = useTranslation();
   if (!phone && !email) return null;
+  // The buttons show only the numbers, and "ab 18 Uhr" must not get lost.
+  const hasRemark = /\p{L}/u.test(phone);
   return (
     <Row wrap>
+      {hasRemark && (
+        <AppText variant="small" style={styles.remark}>
+          {phone}
+        </AppText>
+      )}
       {phoneNumbersIn(phone).map(({ label, digits }, index) => (
         <Button
           key={index}
@@ -46,3 +55,5 @@ export function ReachButtons({ phone, email, subject }: Props): ReactNode {
     </Row>
   );
 }
+
+const styles = StyleSheet.create({ remark: { width: "100%" } });

@@ -1,5 +1,5 @@
 import { eventDays } from "@waidkreis/contracts/rules/event-days";
-import { millis } from "@waidkreis/contracts/rules/time";
+import { isOver } from "@waidkreis/contracts/rules/slots";
 import type { GroupEvent } from "@waidkreis/contracts/schemas/events";
 import { useState } from "react";
 import { headedRows, type EventRow } from "../../utils/event-rows";
@@ -18,10 +18,10 @@ export function useAgenda(events: GroupEvent[] = []): Agenda {
   const format = useFormat();
   const now = useNow();
   const [wantsPast, setWantsPast] = useState(false);
-  const past = events.filter(({ end }) => millis(end) <= now).reverse();
+  const past = events.filter((event) => isOver(event, now)).reverse();
   const hasPast = past.length > 0;
   const showsPast = wantsPast && hasPast;
-  const rows = headedRows(showsPast ? past : events.filter(({ end }) => millis(end) > now), (event) =>
+  const rows = headedRows(showsPast ? past : events.filter((event) => !isOver(event, now)), (event) =>
     format.dayAs(eventDays(event, format.timeZone).first, { month: "long", year: "numeric" }),
   );
   return { rows, hasPast, showsPast, turn: () => setWantsPast(!showsPast) };

@@ -4,13 +4,17 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { dotted } from "../../utils/format";
 import { sendOrQueue } from "../data/write";
-import { useQueued } from "../outbox/use-queued";
+import { useQueued, type Queued } from "../outbox/use-queued";
 
-/** The user's latest reply, be it still in the outbox. */
+export function useUnsentReply({ id }: GroupEvent): Queued<typeof eventRoutes.reply> | undefined {
+  return useQueued(eventRoutes.reply)
+    .filter(({ input, refusal }) => input.params.id === id && !refusal)
+    .at(-1);
+}
+
+/** The user's latest reply, even one that is still in the outbox. */
 export function useOwnReply(event: GroupEvent): Reply | null {
-  const unsent = useQueued(eventRoutes.reply)
-    .filter(({ input, refusal }) => input.params.id === event.id && !refusal)
-    .at(-1)?.input.body;
+  const unsent = useUnsentReply(event)?.input.body;
   return unsent ? { answer: unsent.answer, guests: unsent.guests ?? 0 } : event.myReply;
 }
 
