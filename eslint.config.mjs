@@ -1,7 +1,7 @@
 import expo from "eslint-config-expo/flat.js";
 import { defineConfig, globalIgnores } from "eslint/config";
 
-const TESTS = ["**/__tests__/**", "backend/tests/**", "test/browser/**", "test/screens/**"];
+const TESTS = ["**/__tests__/**", "backend/tests/**", "test/browser/**", "test/native/**", "test/screens/**"];
 const STAND_INS = {
   regex: "^(@waidkreis/|(\\.\\./)+)(dev|test)(/|$)",
   message: "Shipped code gets stand-ins handed in.",

@@ -1,7 +1,8 @@
+import appLinks from "@waidkreis/contracts/app-links.json" with { type: "json" };
 import type { ExpoConfig } from "expo/config";
 
 const PUBLIC_URL = process.env.PUBLIC_URL;
-const APP_ID = process.env.APP_ID || "de.waidkreis.app";
+const APP_ID = process.env.APP_ID || appLinks.defaultAppId;
 const GOOGLE_MAPS_ANDROID_KEY = process.env.GOOGLE_MAPS_ANDROID_KEY;
 const GOOGLE_MAPS_IOS_KEY = process.env.GOOGLE_MAPS_IOS_KEY;
 
@@ -44,6 +45,24 @@ const config: ExpoConfig = {
   android: {
     package: APP_ID,
     allowBackup: false,
+    intentFilters: linkHost
+      ? [
+          {
+            action: "VIEW",
+            autoVerify: true,
+            category: ["BROWSABLE", "DEFAULT"],
+            data: appLinks.paths.map((pathPrefix) => ({ scheme: "https", host: linkHost, pathPrefix })),
+          },
+        ]
+      : [],
+    // Libraries ask for these, for features that the app does not use.
+    blockedPermissions: [
+      "READ_CALENDAR",
+      "WRITE_CALENDAR",
+      "SYSTEM_ALERT_WINDOW",
+      "DOWNLOAD_WITHOUT_NOTIFICATION",
+      "RECORD_AUDIO",
+    ].map((name) => `android.permission.${name}`),
     adaptiveIcon: { foregroundImage: asset("adaptive-icon.png"), backgroundColor: "#1F4D36" },
   },
   web: { output: "single", favicon: asset("favicon.png"), lang: "de" },
@@ -56,6 +75,17 @@ const config: ExpoConfig = {
       "react-native-maps",
       { androidGoogleMapsApiKey: GOOGLE_MAPS_ANDROID_KEY, iosGoogleMapsApiKey: GOOGLE_MAPS_IOS_KEY },
     ],
+    [
+      "expo-location",
+      { locationAlwaysAndWhenInUsePermission: false, locationAlwaysPermission: false, motionUsagePermission: false },
+    ],
+    ["expo-notifications", { icon: asset("notification-icon.png"), color: "#1F4D36" }],
+    ["expo-secure-store", { faceIDPermission: false }],
+    ["expo-calendar", { remindersPermission: false, writeOnlyAccess: true, writeOnlyCalendarPermission: false }],
+    "expo-image-picker",
+    "expo-background-task",
+    "expo-localization",
+    "@config-plugins/react-native-pdf",
   ],
   extra: {
     serverUrl: PUBLIC_URL && new URL(PUBLIC_URL).origin,

@@ -12,7 +12,7 @@ import { createStage } from "./server/stage";
 
 const PORT = process.env.PORT || "3000";
 const METRO_PORT = process.env.METRO_PORT || "8081";
-const address = `http://localhost:${PORT}`;
+const address = process.env.PUBLIC_URL || `http://localhost:${PORT}`;
 const metroAddress = `http://localhost:${METRO_PORT}`;
 
 await ensureDatabase(databaseUrl()).catch(({ code = "", message }: Error & { code?: string }) => {
@@ -49,7 +49,7 @@ const metro = spawn(
       EXPO_OFFLINE: "1",
       EXPO_NO_TELEMETRY: "1",
       EXPO_UNSTABLE_HEADLESS: "1",
-      EXPO_PUBLIC_BACKEND_PORT: PORT,
+      EXPO_PUBLIC_SERVER_URL: context.settings.PUBLIC_URL,
     },
     stdio: ["ignore", "inherit", "inherit"],
   },

@@ -77,8 +77,7 @@ export async function request(
     setup.onReachable(true);
     return response;
   }
-  const isJsonBlob = config.responseType === "blob" && data?.type.includes("json");
-  const error = errorOf({ status, data: isJsonBlob ? JSON.parse(await data.text()) : data });
+  const error = errorOf({ status, data });
   if (!config.signal?.aborted) setup.onReachable(error.status !== 0);
   if (error.status === 401 && token && route.access !== "public") setup.onUnauthorized(token, error.code);
   throw error;

@@ -23,6 +23,7 @@ export const memberRoutes = {
     access: "admin",
     body: invitations,
     response: invitationResult,
+    outdates: ["checklist"],
   }),
 };
 

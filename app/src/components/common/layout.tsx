@@ -25,7 +25,7 @@ export function Row({ wrap, style, ...props }: Props & { wrap?: boolean }): Reac
       gap="sm"
       align="center"
       {...props}
-      style={[{ flexDirection: "row", flexWrap: wrap ? "wrap" : "nowrap" }, style]}
+      style={[{ flexDirection: "row", alignContent: "center", flexWrap: wrap ? "wrap" : "nowrap" }, style]}
     />
   );
 }

@@ -3,6 +3,7 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { outboxItemsAtom } from "../../atoms/outbox-atoms";
 import { SPACE } from "../../constants/theme";
+import { useWaitingCount } from "../../hooks/moderation/use-waiting";
 import { useNavigate } from "../../hooks/routing/use-navigate";
 import { useMay, useUser } from "../../hooks/session/use-user";
 import { AppText } from "../common/app-text";
@@ -10,7 +11,36 @@ import { Avatar } from "../common/avatar";
 import { Column, Row } from "../common/layout";
 import { ListCard } from "../common/list-card";
 import { Screen } from "../common/screen";
-import { Section } from "../common/section";
+import { Menu, type MenuEntry } from "./menu";
+
+const HUNTING: MenuEntry[] = [
+  ["FreeGame", "traffic-light-outline", "harvest.free.title"],
+  ["MyHarvest", "format-list-checks", "harvest.mine.title"],
+  ["WhoIsOut", "binoculars", "reservations.out.title"],
+  ["MyReservations", "calendar-clock-outline", "reservations.mine.title"],
+];
+
+const GROUP: MenuEntry[] = [
+  ["Contacts", "card-account-phone-outline", "contacts.title"],
+  ["Documents", "folder-outline", "documents.title"],
+  ["Facilities", "map-marker-multiple-outline", "facilities.title"],
+];
+
+const APP: MenuEntry[] = [
+  ["Outbox", "tray-arrow-up", "outbox.title"],
+  ["Settings", "cog-outline", "account.settings.title"],
+];
+
+const ADMINISTRATION: MenuEntry[] = [
+  ["HarvestOverview", "chart-box-outline", "harvest.overview.title"],
+  ["HarvestList", "table-large", "harvest.list.title"],
+  ["Members", "account-group-outline", "members.title"],
+  ["Territories", "vector-polygon", "map.territories.title"],
+  ["StandCondition", "hammer-wrench", "facilities.condition.title"],
+  ["Register", "handshake-outline", "board.register.title"],
+  ["AdvertReviews", "storefront-outline", "adverts.review.title"],
+  ["GroupSettings", "tune-variant", "account.group.title"],
+];
 
 export function MoreScreen(): ReactNode {
   const { t } = useTranslation();
@@ -19,6 +49,7 @@ export function MoreScreen(): ReactNode {
   const isMember = useMay("member");
   const isAdmin = useMay("admin");
   const unsent = useAtomValue(outboxItemsAtom).length;
+  const waiting = useWaitingCount();
   return (
     <Screen title={t("common.tabs.more")}>
       <Row gap="lg" style={{ paddingVertical: SPACE.sm }}>
@@ -30,18 +61,18 @@ export function MoreScreen(): ReactNode {
           <AppText variant="small">{user.email}</AppText>
         </Column>
       </Row>
-      <Column gap="sm">
-        {isMember && (
-          <ListCard icon="tray-arrow-up" title={t("outbox.title")} count={unsent} onPress={() => open("Outbox")} />
-        )}
-        <ListCard icon="cog-outline" title={t("account.settings.title")} onPress={() => open("Settings")} />
-      </Column>
       {isAdmin && (
-        <Section title={t("common.more.administration")}>
-          <ListCard icon="account-group-outline" title={t("members.title")} onPress={() => open("Members")} />
-          <ListCard icon="tune-variant" title={t("account.group.title")} onPress={() => open("GroupSettings")} />
-        </Section>
+        <ListCard
+          icon="clipboard-check-outline"
+          title={t("moderation.waiting.title")}
+          count={waiting}
+          onPress={() => open("Waiting")}
+        />
       )}
+      {isMember && <Menu title={t("common.more.hunting")} entries={HUNTING} />}
+      {isMember && <Menu title={t("common.more.group")} entries={GROUP} />}
+      <Menu title={t("common.more.app")} entries={APP} counts={{ Outbox: unsent }} />
+      {isAdmin && <Menu title={t("common.more.administration")} entries={ADMINISTRATION} />}
     </Screen>
   );
 }

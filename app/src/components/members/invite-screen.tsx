@@ -12,6 +12,7 @@ import { servicesAtom } from "../../atoms/services-atoms";
 import { SPACE } from "../../constants/theme";
 import { send } from "../../hooks/data/write";
 import { useAppForm } from "../../hooks/form/use-app-form";
+import { useNavigate } from "../../hooks/routing/use-navigate";
 import { changeAccount } from "../../hooks/session/account-actions";
 import { useGroup } from "../../hooks/session/use-user";
 import { shareText } from "../../hooks/common/share-text";
@@ -21,11 +22,13 @@ import { Card } from "../common/card";
 import { TextField } from "../common/fields/text-field";
 import { FormSubmit } from "../common/form-screen";
 import { Column } from "../common/layout";
+import { ListCard } from "../common/list-card";
 import { Screen } from "../common/screen";
 import { Section } from "../common/section";
 
 export function InviteScreen(): ReactNode {
   const { t } = useTranslation();
+  const { open } = useNavigate();
   const { name, inviteCode } = useGroup();
   const link = inviteLink(useAtomValue(servicesAtom).serverUrl, inviteCode ?? "");
   const code = readableCode(inviteCode ?? "");
@@ -79,6 +82,12 @@ export function InviteScreen(): ReactNode {
           onSubmitEditing={() => form.submit()}
         />
         <FormSubmit form={form} submitLabel={t("members.invite.send")} />
+        <ListCard
+          icon="file-table-outline"
+          title={t("imports.members.title")}
+          subtitle={t("members.invite.fromList")}
+          onPress={() => open("MemberImport")}
+        />
       </Section>
     </Screen>
   );

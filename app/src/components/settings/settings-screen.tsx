@@ -1,9 +1,12 @@
+import { accountRoutes } from "@waidkreis/contracts/routes/account";
+import { groupRoutes } from "@waidkreis/contracts/routes/groups";
 import { language as languages } from "@waidkreis/contracts/schemas/common";
 import { legalPage } from "@waidkreis/contracts/schemas/operations";
 import { useAtom } from "jotai";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { languageAtom, themeChoiceAtom, type ThemeChoice } from "../../atoms/preference-atoms";
+import { shareServed } from "../../hooks/media/share-file";
 import { useNavigate } from "../../hooks/routing/use-navigate";
 import { signOut } from "../../hooks/session/account-actions";
 import { useMay, useUser } from "../../hooks/session/use-user";
@@ -62,6 +65,22 @@ export function SettingsScreen(): ReactNode {
             title={t("account.group.title")}
             subtitle={user.group?.name}
             onPress={() => open("GroupSettings")}
+          />
+        )}
+        {isMember && (
+          <ListCard icon="eye-off-outline" title={t("moderation.hidden.title")} onPress={() => open("Hidden")} />
+        )}
+        <ListCard
+          icon="download-outline"
+          title={t("account.export.own")}
+          onPress={() => shareServed(accountRoutes.export, {}, `Waidkreis ${user.displayName}.zip`)}
+        />
+        {isAdmin && (
+          <ListCard
+            icon="folder-download-outline"
+            title={t("account.export.group")}
+            subtitle={t("account.export.groupHint")}
+            onPress={() => shareServed(groupRoutes.export, {}, `Waidkreis ${user.group?.name}.zip`)}
           />
         )}
         <ListCard icon="logout" title={t("account.signOut.action")} subtitle={user.email} onPress={signOut} />

@@ -33,6 +33,7 @@ export const mailSignInLink: Job<{ linkId: string }> = {
 
 export const mailInvitation: Job<Invitation & { to: string; language: Language }> = {
   name: "mail_invitation",
+  bulk: true,
   run: ({ mailer, settings }, { to, language, ...invitation }) =>
     mailer.send({ to, ...invitationMail(language, settings.PUBLIC_URL, invitation) }),
 };

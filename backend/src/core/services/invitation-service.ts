@@ -23,8 +23,8 @@ export function invite({ db, now }: Context, actor: Actor, invitees: Invitee[]):
       tx,
       [...names.keys()].map((email) => ({ groupId, email, code, expiresAt })),
     );
-    for (const to of fresh)
-      await enqueue(tx, mailInvitation, { to, name: names.get(to) ?? "", language, inviter, groupName, code });
+    const mails = fresh.map((to) => ({ to, name: names.get(to) ?? "", language, inviter, groupName, code }));
+    await enqueue(tx, mailInvitation, ...mails);
     return { invited: fresh.length, skipped: invitees.length - fresh.length };
   });
 }
