@@ -5,8 +5,23 @@ import type { Fix } from "./location";
 
 const FRESH = { enableHighAccuracy: true, maximumAge: 10_000 };
 
-function tell(listener: (point: Point) => void): PositionCallback {
-  return ({ coords }) => listener({ lat: coords.latitude, lng: coords.longitude });
+const listeners = new Set<(point: Point) => void>();
+let watch: number | undefined;
+
+function pointOf({ coords }: GeolocationPosition): Point {
+  return { lat: coords.latitude, lng: coords.longitude };
+}
+
+/** While a watch runs, Chrome lets any other request wait until the device moves. */
+function stopWatch(): void {
+  if (watch !== undefined) navigator.geolocation.clearWatch(watch);
+  watch = undefined;
+}
+
+function renewWatch(): void {
+  stopWatch();
+  const tellAll: PositionCallback = (position) => listeners.forEach((listener) => listener(pointOf(position)));
+  if (listeners.size > 0) watch = navigator.geolocation.watchPosition(tellAll, null, FRESH);
 }
 
 export async function mayLocate(): Promise<boolean> {
@@ -14,16 +29,21 @@ export async function mayLocate(): Promise<boolean> {
 }
 
 export function findPosition(): Promise<Fix> {
-  return new Promise((resolve) =>
+  stopWatch();
+  return new Promise<Fix>((resolve) =>
     navigator.geolocation.getCurrentPosition(
-      tell(resolve),
+      (position) => resolve(pointOf(position)),
       ({ code, PERMISSION_DENIED }) => resolve(code === PERMISSION_DENIED ? "denied" : "unavailable"),
       { ...FRESH, timeout: 2 * LIMITS.timeoutSeconds * 1000 },
     ),
-  );
+  ).finally(renewWatch);
 }
 
 export function watchPosition(onMove: (point: Point) => void): () => void {
-  const watch = navigator.geolocation.watchPosition(tell(onMove), null, FRESH);
-  return () => navigator.geolocation.clearWatch(watch);
+  listeners.add(onMove);
+  renewWatch();
+  return () => {
+    listeners.delete(onMove);
+    if (listeners.size === 0) stopWatch();
+  };
 }

@@ -70,11 +70,12 @@ function MeasuredMap(props: MapCanvasProps & { size: Size }): ReactNode {
     [props.frame, areas, pins],
   );
   const position = useOwnPosition(!still);
-  const [camera, setCamera] = useCamera({
+  const { camera, setCamera, stay } = useCamera({
     frame,
     size,
     position,
-    startsWide: hasTiles || !props.onPinDrop,
+    covered: props.bottom ? size.height / 5 : 0,
+    startsWide: wantsGoogle || !props.onPinDrop,
     startsAtUser: props.startsAtUser,
   });
   const { markers, clusters } = useMarkers({ areas, pins, clustered, hasTiles }, camera, size);
@@ -85,7 +86,7 @@ function MeasuredMap(props: MapCanvasProps & { size: Size }): ReactNode {
 
   function pressMarker(id: string): void {
     const [pin, cluster] = [pins.find((one) => one.id === id), clusters.find((one) => one.id === id)];
-    setCamera(camera);
+    stay();
     if (pin) onPinPress?.(pin);
     else if (cluster && cluster.splitsAt() > ZOOM.max && onPinPress) setHeap(cluster.pins());
     else if (cluster) setCamera(centredOn(cluster, Math.max(cluster.splitsAt() + 0.3, camera.zoom + 1)));
@@ -105,7 +106,7 @@ function MeasuredMap(props: MapCanvasProps & { size: Size }): ReactNode {
     onPinDrag: props.onPinDrag,
     onPinDrop: props.onPinDrop,
     onPress(point) {
-      setCamera(camera);
+      stay();
       props.onPress?.(point);
     },
   };

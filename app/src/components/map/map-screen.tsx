@@ -6,7 +6,7 @@ import type { Territory } from "@waidkreis/contracts/schemas/territories";
 import { useAtomValue } from "jotai";
 import { useMemo, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native";
+import { StyleSheet, useWindowDimensions } from "react-native";
 import { hiddenLayersAtom } from "../../atoms/map-atoms";
 import { useList } from "../../hooks/data/use-read";
 import { useMapContent } from "../../hooks/map/use-map-content";
@@ -14,6 +14,7 @@ import { usePinFocus } from "../../hooks/map/use-pin-focus";
 import { useQueued } from "../../hooks/outbox/use-queued";
 import { useNavigate } from "../../hooks/routing/use-navigate";
 import { useMay } from "../../hooks/session/use-user";
+import { facilityPin } from "../../utils/map/facility-pin";
 import { AppText } from "../common/app-text";
 import { Row } from "../common/layout";
 import { Loaded } from "../common/loaded";
@@ -27,10 +28,13 @@ import { MapCanvas } from "./map-canvas";
 import { MapPanel } from "./map-panel";
 import { PinCard } from "./pin-card";
 
+const UNSENT_MARK = { icon: "tray-arrow-up", color: "quiet" } as const;
+
 function MainActions({ hasTerritory, takenNow }: { hasTerritory: boolean; takenNow: number }): ReactNode {
   const { t } = useTranslation();
   const { open } = useNavigate();
   const isAdmin = useMay("admin");
+  const isNarrow = useWindowDimensions().width < 360;
   const unsent = useQueued(...Object.values(facilityRoutes), ...Object.values(territoryRoutes)).length;
   const unsentText = t("map.unsent", { count: unsent });
 
@@ -51,7 +55,7 @@ function MainActions({ hasTerritory, takenNow }: { hasTerritory: boolean; takenN
       <Row style={styles.floating}>
         <ReportHarvestButton style={styles.main} />
         <MapButton
-          icon="account-clock-outline"
+          icon={isNarrow ? undefined : "account-clock-outline"}
           label={t("reservations.out.title")}
           text={t("map.out")}
           count={takenNow}
@@ -71,12 +75,15 @@ function GroupMap({ territories, focus }: { territories: Territory[]; focus?: st
   const selected = entries.find(({ pin }) => pin.id === focus);
   const { steer, select } = usePinFocus(selected?.pin);
 
+  const unsent = useQueued(facilityRoutes.create);
   const pins = useMemo(
-    () =>
-      entries.flatMap(({ pin, layer }) =>
-        pin.id === focus ? { ...pin, selected: true } : hidden.includes(layer) ? [] : pin,
-      ),
-    [entries, hidden, focus],
+    () => [
+      ...entries
+        .filter(({ pin, layer }) => pin.id === focus || !hidden.includes(layer))
+        .map(({ pin }) => ({ ...pin, selected: pin.id === focus })),
+      ...unsent.map(({ id, input }) => ({ ...facilityPin({ ...input.body, id }), warning: UNSENT_MARK })),
+    ],
+    [entries, hidden, focus, unsent],
   );
   const frame = useMemo(
     () => (territories.length > 0 ? territories.flatMap(({ polygon }) => polygon) : undefined),
@@ -92,7 +99,7 @@ function GroupMap({ territories, focus }: { territories: Territory[]; focus?: st
       steer={steer}
       startsAtUser
       onPress={() => select()}
-      onPinPress={({ id }) => select(id)}
+      onPinPress={({ id }) => (unsent.some((item) => item.id === id) ? open("Outbox") : select(id))}
       onLongPress={isAdmin ? addAt : undefined}
       top={
         <Row wrap justify="flex-end" style={styles.floating}>

@@ -52,7 +52,7 @@ function TerritoryForm({ territory }: { territory?: Territory }): ReactNode {
   const { preview } = editor;
   const areas = useMemo(
     (): MapArea[] => [
-      ...territories.filter((other) => other.id !== id),
+      ...territories.filter((other) => other.id !== id).map((other) => ({ ...other, color: "outline" as const })),
       { ...preview, id: "draft", color: "attention" },
     ],
     [territories, id, preview],

@@ -1,12 +1,13 @@
 import type { Point } from "@waidkreis/contracts/schemas/common";
 import { useMemo, useState } from "react";
+import { GERMANY_OUTLINE } from "../../constants/landmarks";
 import { boundsInView, centredOn, framing, within, ZOOM, type Camera, type Size } from "../../utils/map/projection";
-
-const MIDDLE_OF_GERMANY = { lat: 51.16, lng: 10.45 };
 
 interface Start {
   frame: Point[];
   size: Size;
+  /** How many pixels at the bottom a card hides. */
+  covered: number;
   position: Point | undefined;
   /** Starts at the position if that lies in the frame. */
   startsAtUser?: boolean;
@@ -14,20 +15,28 @@ interface Start {
   startsWide: boolean;
 }
 
+export interface CameraControl {
+  camera: Camera;
+  setCamera(camera: Camera): void;
+  /** Keeps the map from shifting under the user's next tap. */
+  stay(): void;
+}
+
+function startOf({ frame, size, covered, position, startsAtUser, startsWide }: Start): Camera {
+  const isEmpty = frame.length === 0;
+  const framed = framing(isEmpty ? GERMANY_OUTLINE : frame, size, covered);
+  if (position && (isEmpty || (startsAtUser && within(boundsInView(framed, size), position)))) {
+    return centredOn(position, ZOOM.closeUp - 1);
+  }
+  return isEmpty && !startsWide ? centredOn(framed, ZOOM.closeUp - 2) : framed;
+}
+
 /** Until it is first set, the camera follows the frame, which may still be loading. */
-export function useCamera({
-  frame,
-  size,
-  position,
-  startsAtUser,
-  startsWide,
-}: Start): [Camera, (camera: Camera) => void] {
+export function useCamera(start: Start): CameraControl {
   const [moved, setMoved] = useState<Camera>();
-  const framed = useMemo(() => (frame.length > 0 ? framing(frame, size) : undefined), [frame, size]);
-  const isAtUser = position && (!framed || (startsAtUser && within(boundsInView(framed, size), position)));
-  const { lat, lng, zoom } = isAtUser
-    ? centredOn(position, ZOOM.closeUp - 1)
-    : (framed ?? centredOn(MIDDLE_OF_GERMANY, startsWide ? 5.5 : 13));
-  const start = useMemo(() => ({ lat, lng, zoom }), [lat, lng, zoom]);
-  return [moved ?? start, setMoved];
+  const { lat, lng, zoom } = moved ?? startOf(start);
+  const unmoved = useMemo(() => ({ lat, lng, zoom }), [lat, lng, zoom]);
+  // The position is forgotten while the screen is hidden, which must not move the map.
+  if (!moved && start.startsAtUser && start.position && start.frame.length > 0) setMoved(unmoved);
+  return { camera: moved ?? unmoved, setCamera: setMoved, stay: () => setMoved((latest) => latest ?? unmoved) };
 }

@@ -1,7 +1,7 @@
 import { hectaresOf, innerPoint } from "@waidkreis/contracts/rules/polygon";
 import { useMemo } from "react";
 import { useTranslation } from "react-i18next";
-import { TOWNS } from "../../constants/towns";
+import { TOWNS } from "../../constants/landmarks";
 import { indexPins, type Cluster } from "../../utils/map/clusters";
 import { writeHectares } from "../../utils/map/coordinates";
 import { lettered, type AreaName } from "../../utils/map/lettering";

@@ -24,7 +24,7 @@ export function usePinFocus(
     return (camera: Camera, { height }: Size): Camera => {
       const { x, y } = shown.wasTapped ? offsetOf(camera, { lat, lng }) : { x: 0, y: 0 };
       const lowest = Math.max(height / 2 - CARD_ROOM, -height / 4);
-      return holding({ lat, lng }, { x, y: Math.min(y, lowest) }, shown.wasTapped ? camera.zoom : ZOOM.closeUp - 0.5);
+      return holding({ lat, lng }, { x, y: Math.min(y, lowest) }, shown.wasTapped ? camera.zoom : ZOOM.closeUp);
     };
   }, [lat, lng, shown]);
 

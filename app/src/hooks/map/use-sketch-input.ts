@@ -67,7 +67,7 @@ export function useSketchInput(surface: RefObject<View | null>, gestures: Sketch
     onResponderTerminate: () => gestures.cancel(),
     onResponderRelease(event) {
       // Otherwise a browser would go on to click whatever the tap has put under the finger.
-      if (gestures.release() === "tap" && event.cancelable) event.preventDefault();
+      if (gestures.release() === "tap") event.preventDefault();
     },
   };
 }

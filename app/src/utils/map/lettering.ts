@@ -14,8 +14,8 @@ export interface AreaName {
 type Box = Pixel & Size;
 
 const CAPTIONS_FROM_ZOOM = 13.4;
-const NUDGES = [0, -1, 1, -2, 2, -3, 3]
-  .flatMap((row) => [0, -1, 1].map((column) => ({ x: column * 18, y: row * 16 })))
+const NUDGES = Array.from({ length: 17 }, (_, row) => row - 8)
+  .flatMap((row) => [0, -1, 1, -2, 2].map((column) => ({ x: column * 12, y: row * 7 })))
   .sort((one, other) => Math.hypot(one.x, one.y) - Math.hypot(other.x, other.y));
 
 function overlap(one: Box, other: Box): boolean {
@@ -35,23 +35,28 @@ export function lettered(pins: MapPin[], names: AreaName[], towns: MapPin[], zoo
     const { x, y } = project(pin, zoom);
     const width = Math.min(caption.width, pin.caption.length * 7 + 12);
     const box = { x, y: y + (disc + caption.height) / 2 + 2, width, height: caption.height };
-    if (!pin.selected && (zoom < CAPTIONS_FROM_ZOOM || !isFree(box))) return { ...pin, caption: undefined };
+    if (zoom < CAPTIONS_FROM_ZOOM || !isFree(box)) return { ...pin, caption: undefined };
     taken.push(box);
     return pin;
   });
 
-  const placed = names.flatMap(({ marker, shape, bounds }) => {
-    const length = Math.max(marker.label.length * 7.6, 52);
-    const size = { width: Math.min(name.width, length), height: length > name.width ? name.height : 32 };
-    if (extentOf(bounds, zoom).width < size.width * 0.8) return [];
+  function place({ marker, shape, bounds }: AreaName, isBrief: boolean): MapPin | undefined {
+    const length = Math.max(marker.label.length * (isBrief ? 6.8 : 8.2), 52);
+    const lines = (length > name.width ? 2 : 1) + (isBrief ? 0 : 1);
+    const size = { width: Math.min(name.width, length), height: lines * (isBrief ? 13 : 17) };
+    if (extentOf(bounds, zoom).width < size.width * (isBrief ? 0.8 : 1.15)) return undefined;
     const { x, y } = project(marker, zoom);
+    const liesInside = (box: Box): boolean =>
+      [0, -0.3, 0.3].every((part) => contains(shape, unproject({ x: box.x + part * box.width, y: box.y }, zoom)));
     const box = NUDGES.map((nudge) => ({ ...size, x: x + nudge.x, y: y + nudge.y })).find(
-      (candidate) => isFree(candidate) && contains(shape, unproject(candidate, zoom)),
+      (candidate) => isFree(candidate) && liesInside(candidate),
     );
-    if (!box) return [];
-    taken.push(box);
-    return { ...marker, ...unproject(box, zoom) };
-  });
+    if (box) taken.push(box);
+    return box && { ...marker, ...unproject(box, zoom), caption: isBrief ? undefined : marker.caption };
+  }
+
+  // Where a name with its hectares finds no room, a smaller one without them may.
+  const placed = names.flatMap((areaName) => place(areaName, false) ?? place(areaName, true) ?? []);
 
   const landmarks = towns.filter((town) => {
     const box = { ...project(town, zoom), width: town.label.length * 7 + 12, height: disc };

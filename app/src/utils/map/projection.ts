@@ -68,6 +68,10 @@ export function centredOn({ lat, lng }: Point, zoom: number): Camera {
   return { lat, lng, zoom: clamp(zoom, ZOOM.min, ZOOM.max) };
 }
 
+export function zoomShowing(degreesOfLongitude: number, width: number): number {
+  return Math.log2((360 * width) / (TILE * degreesOfLongitude));
+}
+
 export function boundsOf(points: Point[]): Bounds {
   return points.reduce<Bounds>(
     ([west, south, east, north], { lat, lng }) => [
@@ -95,11 +99,12 @@ export function extentOf([west, south, east, north]: Bounds, zoom: number): Pixe
   return { ...corner, width, height };
 }
 
-/** The closest camera that shows all the points, with a rim around them. */
-export function framing(points: Point[], size: Size): Camera {
+/** The closest camera that shows all the points with a rim around them, above so many covered pixels. */
+export function framing(points: Point[], size: Size, covered = 0): Camera {
   const { x, y, width, height } = extentOf(boundsOf(points), 0);
-  const zoom = Math.log2(0.88 * Math.min(size.width / width, size.height / height));
-  return centredOn(unproject({ x: x + width / 2, y: y + height / 2 }, 0), Math.min(zoom, ZOOM.closeUp));
+  const zoom = Math.log2(0.9 * Math.min(size.width / width, (size.height - covered) / height));
+  const middle = unproject({ x: x + width / 2, y: y + height / 2 }, 0);
+  return holding(middle, { x: 0, y: -covered / 2 }, Math.min(zoom, ZOOM.closeUp));
 }
 
 /** The side of a grid square: a round distance. The latitude is rounded, so that the grid lies still while panning. */

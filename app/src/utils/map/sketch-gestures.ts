@@ -11,6 +11,7 @@ const SLOP = 9;
 const LONG_PRESS_MS = 550;
 const DOUBLE_TAP_MS = 300;
 const COAST_MS = 600;
+const STRAY_CLICK_MS = 1000;
 const JUST_NOW_MS = 90;
 
 function middleOf([one = { x: 0, y: 0 }, other = one]: Pixel[]): Pixel {
@@ -29,7 +30,7 @@ export class SketchGestures {
   private trail: (Pixel & { at: number })[] = [];
   private handle?: { id: string; grip: Pixel };
   private lastTap?: Pixel & { at: number };
-  private movedUntil = -Infinity;
+  private endedAt = -Infinity;
   private timer?: ReturnType<typeof setTimeout>;
 
   constructor(private readonly live: LiveCamera) {}
@@ -38,9 +39,9 @@ export class SketchGestures {
     this.listeners = listeners;
   }
 
-  /** A browser also calls it a click when a pan that began on a pin ends. */
+  /** After a tap or pan, a browser clicks whatever pin then lies under the finger. A real press has a touch of its own. */
   readonly pressMarker = (id: string): void => {
-    if (performance.now() - this.movedUntil > JUST_NOW_MS) this.listeners.onMarkerPress?.(id);
+    if (performance.now() - this.endedAt > STRAY_CLICK_MS) this.listeners.onMarkerPress?.(id);
   };
 
   touch(fingers: Pixel[]): void {
@@ -49,7 +50,7 @@ export class SketchGestures {
     this.dropHandle();
     this.fingers = fingers;
     this.trail = [];
-    this.movedUntil = -Infinity;
+    this.endedAt = -Infinity;
     this.state = fingers.length > 1 ? "moving" : "resting";
     this.handle = fingers.length > 1 ? undefined : this.handleAt(middleOf(fingers));
   }
@@ -93,7 +94,7 @@ export class SketchGestures {
 
   cancel(): void {
     clearTimeout(this.timer);
-    if (this.state === "moving") this.movedUntil = performance.now();
+    this.endedAt = performance.now();
     this.dropHandle();
     this.state = "over";
     this.live.settle();

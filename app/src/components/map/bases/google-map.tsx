@@ -1,11 +1,11 @@
 import type { Point } from "@waidkreis/contracts/schemas/common";
 import { memo, useEffect, useRef, useState, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
-import MapView, { Marker, Polygon, Polyline, PROVIDER_GOOGLE, type LatLng } from "react-native-maps";
+import MapView, { Marker, Polygon, Polyline, PROVIDER_GOOGLE, type LatLng, type Region } from "react-native-maps";
 import { useTheme } from "react-native-paper";
 import { MARKER_SIZES } from "../../../constants/map-theme";
 import { useColors } from "../../../hooks/common/use-colors";
-import type { Camera } from "../../../utils/map/projection";
+import { centredOn, zoomShowing, type Camera } from "../../../utils/map/projection";
 import { layerOf, takesTaps, type GoogleMapProps, type MapPin, type PaintedArea } from "../../../utils/map/scene";
 import { MarkerFace } from "./marker-face";
 
@@ -71,11 +71,10 @@ export function GoogleMap(props: GoogleMapProps): ReactNode {
     }
   }, [ready, camera]);
 
-  async function report(): Promise<void> {
-    // It fails when the map has gone in the meantime.
-    const now = await map.current?.getCamera().catch(() => undefined);
-    if (now?.zoom === undefined) return;
-    reported.current = { ...toPoint(now.center), zoom: now.zoom };
+  // Not `getCamera`: on Android that looks the view up later, and throws if the screen has closed by then.
+  function report(region: Region): void {
+    if (region.longitudeDelta <= 0) return;
+    reported.current = centredOn(toPoint(region), zoomShowing(region.longitudeDelta, props.size.width));
     onCamera(reported.current);
   }
 
@@ -97,7 +96,7 @@ export function GoogleMap(props: GoogleMapProps): ReactNode {
       showsMyLocationButton={false}
       onMapReady={() => setReady(true)}
       onMapLoaded={() => onTiles(true)}
-      onRegionChangeComplete={() => void report()}
+      onRegionChangeComplete={report}
       onPress={({ nativeEvent }) => nativeEvent.action === "marker-press" || onPress?.(toPoint(nativeEvent.coordinate))}
       onLongPress={({ nativeEvent }) => onLongPress?.(toPoint(nativeEvent.coordinate))}
     >

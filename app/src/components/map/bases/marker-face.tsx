@@ -23,12 +23,14 @@ function AreaName({ label, caption }: Face): ReactNode {
   const ink = { color: useMapColors().lettering };
   return (
     <View style={styles.name}>
-      <AppText variant="smallStrong" center numberOfLines={2} allowFontScaling={false} style={ink}>
+      <AppText variant={caption ? "smallStrong" : "tiny"} center numberOfLines={2} allowFontScaling={false} style={ink}>
         {label}
       </AppText>
-      <AppText variant="tiny" color="muted" center allowFontScaling={false}>
-        {caption}
-      </AppText>
+      {caption ? (
+        <AppText variant="tiny" color="muted" center allowFontScaling={false}>
+          {caption}
+        </AppText>
+      ) : null}
     </View>
   );
 }

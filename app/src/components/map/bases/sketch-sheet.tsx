@@ -2,6 +2,7 @@ import type { Point } from "@waidkreis/contracts/schemas/common";
 import { memo, useId, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import Svg, { ClipPath, Defs, G, Path, Pattern } from "react-native-svg";
+import { GERMANY_OUTLINE } from "../../../constants/landmarks";
 import { useColors } from "../../../hooks/common/use-colors";
 import { useMapColors } from "../../../hooks/map/use-map-colors";
 import { apart, gridStep, minus, project, type Pixel, type Size } from "../../../utils/map/projection";
@@ -11,6 +12,7 @@ interface Props extends Pick<MapBaseProps, "camera" | "size" | "areas" | "faults
   origin: Pixel;
 }
 
+const COUNTRY_UP_TO_ZOOM = 8.5;
 const ORNAMENT_TILE = 128;
 const fir = (x: number, y: number): string => `M${x} ${y}v-3m-5 0l5-12 5 12z`;
 const tuft = (x: number, y: number): string => `M${x} ${y}v-6m-3 6l-2-4m8 4l2-4`;
@@ -78,7 +80,7 @@ const Area = memo(function Area({
 /** The drawing under the markers: grid, areas and faults, a little larger than the view. */
 export function SketchSheet({ camera, size, origin, areas, faults }: Props): ReactNode {
   const colors = useColors();
-  const { grid, gridFine, boundary } = useMapColors();
+  const { grid, gridFine, boundary, tints } = useMapColors();
   const ornament = useId();
   const [width, height] = [Math.ceil(size.width) + 2 * OVERSCAN, Math.ceil(size.height) + 2 * OVERSCAN];
   const middle = minus(project(camera, camera.zoom), origin);
@@ -102,6 +104,16 @@ export function SketchSheet({ camera, size, origin, areas, faults }: Props): Rea
         </Defs>
         <Path d={gridOver(box, pixels / 5)} fill="none" stroke={gridFine} />
         <Path d={gridOver(box, pixels)} fill="none" stroke={grid} />
+        {camera.zoom < COUNTRY_UP_TO_ZOOM && (
+          <Path
+            d={`${lineThrough(GERMANY_OUTLINE, camera.zoom, origin)}Z`}
+            fill={tints[0]}
+            fillOpacity={0.16}
+            stroke={tints[0]}
+            strokeWidth={1.5}
+            strokeLinejoin="round"
+          />
+        )}
         {areas.map((area) => (
           <Area key={area.id} {...area} {...origin} zoom={camera.zoom} ornament={ornament} />
         ))}
