@@ -2,6 +2,11 @@ import { answer, button, expect, field, installed, INSTALLED, shown, test } from
 import { beginYearling, choose, groupWithYearlings, light, submit } from "./roe-yearlings";
 
 const queued = (page) => button(page, /Rehwild · Jährling, erlegt.*Wartet auf Versand/);
+const deviceKnows = (page, color) =>
+  page.waitForFunction(
+    (text) => Object.values(localStorage).some((stored) => stored.includes(text)),
+    `"light":"${color}"`,
+  );
 
 /** Queues a shot for the last free head, which the admin then takes, and leads to the refusal in the outbox. */
 async function loseLastHead({ member, shoot }, visit) {
@@ -27,7 +32,7 @@ test("a report filed offline is still queued after a reload offline, moves the l
   const { member, membersReports } = await groupWithYearlings(server, 7);
   const page = await visit(member, "/more/harvest/mine", INSTALLED);
   await installed(page);
-  await page.waitForFunction(() => Object.values(localStorage).some((stored) => stored.includes('"light":"green"')));
+  await deviceKnows(page, "green");
   await page.context().setOffline(true);
   await beginYearling(page);
   await expect(light(page, "grün")).toBeVisible();
@@ -65,6 +70,7 @@ test("the last free head is stored but the reply is lost: the retry counts once 
   await expect(button(page, /Rehwild · Jährling, erlegt/)).toHaveCount(1);
   await expect(queued(page)).toBeHidden();
   expect(await membersReports()).toMatchObject([{ status: "booked" }]);
+  await deviceKnows(page, "red");
 });
 
 test("another member takes the last head while a report is queued: its author is told, and can edit it with nothing lost", async ({
@@ -76,7 +82,9 @@ test("another member takes the last head while a report is queued: its author is
   await page.reload();
   await button(page, "Bearbeiten").click();
   await expect(light(page, "rot")).toBeVisible();
+  await expect(page.getByRole("alert")).toContainText("10 von 10");
   await choose(page, "Rehbock");
+  await expect(page.getByRole("alert")).toBeHidden();
   await submit(page);
   await expect(shown(page, "Alles gesendet")).toBeVisible();
   expect(await group.membersReports()).toMatchObject([{ ageClass: "buck", remark: "Am Mühlenbach", weightKg: 12.5 }]);

@@ -5,8 +5,7 @@ type Names = readonly [de: string, en: string];
 type ImpliedSex = "m" | "f";
 type Classes = Record<string, readonly [...Names, sex?: ImpliedSex]>;
 
-export const SPECIES_GROUPS = ["hoofed", "predators", "birds", "other", "protected"] as const;
-export type SpeciesGroup = (typeof SPECIES_GROUPS)[number];
+type SpeciesGroup = "hoofed" | "predators" | "birds" | "other" | "protected";
 
 /** The class of a carcass whose age cannot be told. A shot animal never has it: it would slip past the targets. */
 export const UNKNOWN_CLASS = "unknown";

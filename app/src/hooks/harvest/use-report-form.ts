@@ -1,10 +1,12 @@
 import { harvestRoutes } from "@waidkreis/contracts/routes/harvest";
-import { addedShots, lineFor } from "@waidkreis/contracts/rules/harvest-totals";
+import { addedShots, classKey, lineFor } from "@waidkreis/contracts/rules/harvest-totals";
 import { seasonOf, yearOfSeason } from "@waidkreis/contracts/rules/season";
 import { admitsShots } from "@waidkreis/contracts/rules/traffic-light";
 import { factsUnlike, type HarvestFacts, type HarvestReport } from "@waidkreis/contracts/schemas/harvest";
+import { useState } from "react";
 import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
+import { isRefusal } from "../../api/api-error";
 import { notify } from "../../atoms/feedback-atoms";
 import { instantSoFar, reportFormSchema, valuesOf, type ReportValues } from "../../utils/harvest-form";
 import { sendOrQueue } from "../data/write";
@@ -22,6 +24,7 @@ export interface ReportForm {
   lights: Lights;
   /** The form holds more shots than their target admits. */
   blocked: boolean;
+  mayPassOn: boolean;
   passOn(): Promise<void>;
 }
 
@@ -62,11 +65,21 @@ export function useReportForm(start: HarvestFacts, stored: HarvestReport | undef
     seasonYear: yearOfSeason(season),
   });
 
+  const blocked = !admitsShots(lineFor(lights.data ?? [], values), added);
+
+  // The server's refusal holds only as long as the form asks for the same shots.
+  const asked = `${season} ${classKey(values)} ${added}`;
+  const [verdict, setVerdict] = useState({ failure: form.failure, asked });
+  if (verdict.failure !== form.failure) setVerdict({ failure: form.failure, asked });
+  const refused = isRefusal(form.failure, "targetExceeded");
+  const stillRefused = refused && verdict.asked === asked;
+
   return {
-    form,
+    form: refused && !stillRefused ? { ...form, failure: undefined } : form,
     values,
     lights,
-    blocked: !admitsShots(lineFor(lights.data ?? [], values), added),
+    blocked,
+    mayPassOn: !stored && (blocked || stillRefused),
     passOn: () => form.submit((facts, draft) => save(facts, draft, true)),
   };
 }

@@ -3,7 +3,7 @@ import { classesOf, sexOfClass, UNKNOWN_CLASS } from "@waidkreis/contracts/rules
 import type { ReactNode } from "react";
 import { useController } from "react-hook-form";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { SPACE } from "../../../constants/theme";
 import { useColors } from "../../../hooks/common/use-colors";
 import { useHarvestWords } from "../../../hooks/harvest/use-harvest-words";
@@ -14,10 +14,13 @@ import { Row } from "../../common/layout";
 import { Touchable } from "../../common/touchable";
 import { LightTag } from "../traffic-light";
 
+const TILE_WIDTH = 140;
+
 /** For a shot of a species with targets, each class shows what is free before it is chosen. */
 export function AgeClassField({ form, values, lights }: ReportForm): ReactNode {
   const { t } = useTranslation();
   const colors = useColors();
+  const { fontScale } = useWindowDimensions();
   const words = useHarvestWords();
   const { field, fieldState } = useController({ control: form.control, name: "ageClass" });
   const { species, category } = values;
@@ -46,6 +49,7 @@ export function AgeClassField({ form, values, lights }: ReportForm): ReactNode {
               style={[
                 styles.tile,
                 {
+                  flexBasis: TILE_WIDTH * fontScale,
                   backgroundColor: colors[chosen ? "primary" : "card"],
                   borderColor: colors[chosen ? "primary" : "outline"],
                 },
@@ -70,7 +74,6 @@ export function AgeClassField({ form, values, lights }: ReportForm): ReactNode {
 const styles = StyleSheet.create({
   tile: {
     flexGrow: 1,
-    minWidth: "45%",
     maxWidth: "100%",
     alignItems: "center",
     gap: 2,

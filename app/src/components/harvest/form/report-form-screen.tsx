@@ -69,7 +69,7 @@ function ReportEditor({ stored, wish }: { stored: HarvestReport | undefined; wis
         territoryGone && isRefusal(failure, "notFound") ? t("harvest.form.territoryGone") : undefined
       }
       footer={
-        blocked && !stored && <Button look="secondary" label={t("harvest.passOn.action")} onPress={report.passOn} />
+        report.mayPassOn && <Button look="secondary" label={t("harvest.passOn.action")} onPress={report.passOn} />
       }
     >
       <ChoiceField

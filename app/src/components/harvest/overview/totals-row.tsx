@@ -71,5 +71,5 @@ const styles = StyleSheet.create({
   name: { flex: 1, paddingRight: SPACE.md },
   nameAbove: { width: "100%" },
   cell: { width: 64, alignItems: "center" },
-  spread: { width: "auto", flex: 1 },
+  spread: { width: "20%", flexGrow: 1 },
 });
