@@ -1,7 +1,7 @@
 import type { Point } from "../schemas/common";
 import { sunOn } from "./sky";
 import { lengthProblem, overlap, slotOf, spanOf } from "./slots";
-import { HOUR_MS, millis, MINUTE_MS, shiftDay, type Moment, type Span } from "./time";
+import { dayOf, HOUR_MS, millis, MINUTE_MS, shiftDay, type Moment, type Span } from "./time";
 
 /** Hours from sunrise or sunset. The night sit begins where the evening's ends. */
 const SITS = [
@@ -21,7 +21,7 @@ interface Setting {
   now: Moment;
 }
 
-/** The usual sits of that day that can still be reserved. One that has begun starts now. */
+/** The usual sits that start on that day and can still be reserved. One that has begun starts now. */
 export function sitsOn(day: string, { place, timeZone, now }: Setting): Sit[] {
   const sun = sunOn(day, place, timeZone);
   const earliest = Math.ceil(millis(now) / FIVE_MINUTES_MS) * FIVE_MINUTES_MS;
@@ -30,7 +30,7 @@ export function sitsOn(day: string, { place, timeZone, now }: Setting): Sit[] {
     if (!event) return [];
     const anchor = Math.round(millis(event) / QUARTER_HOUR_MS) * QUARTER_HOUR_MS;
     const span = spanOf({ start: Math.max(anchor + from * HOUR_MS, earliest), end: anchor + until * HOUR_MS });
-    return lengthProblem(span) ? [] : [{ ...span, name }];
+    return lengthProblem(span) || dayOf(span.start, timeZone) !== day ? [] : [{ ...span, name }];
   });
 }
 

@@ -37,7 +37,7 @@ export default [
   { name: "hunts-plan", as: "member", path: huntPath },
   { name: "hunts-plan-unseated", as: "admin", path: huntPath },
   { name: "hunts-edit", ...editing },
-  { name: "hunts-edit-stand", ...editing, act: (page) => tap(page, /^Erlenbruch/) },
+  { name: "hunts-edit-stand", ...editing, act: (page) => tap(page, /^Drückjagdbock 4/) },
   {
     name: "hunts-edit-list",
     ...editing,

@@ -4,11 +4,8 @@ import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { useFormat } from "../../hooks/common/use-format";
 import { useReservationWords } from "../../hooks/reservations/use-reservation-words";
-import { useNavigate } from "../../hooks/routing/use-navigate";
 import { useUser } from "../../hooks/session/use-user";
-import { dotted } from "../../utils/format";
 import { AppText } from "../common/app-text";
-import { Button } from "../common/button";
 import { Card } from "../common/card";
 import { Chips } from "../common/chips";
 import { Section } from "../common/section";
@@ -21,7 +18,6 @@ export function PlanView({ title, seats }: { title: string; seats: MarkedSeat[] 
   const { t } = useTranslation();
   const format = useFormat();
   const words = useReservationWords();
-  const { openTab } = useNavigate();
   const user = useUser();
   const [chosenId, setChosenId] = useState<string>();
   const own = seats.filter((seat) => seat.userId === user.id);
@@ -47,18 +43,10 @@ export function PlanView({ title, seats }: { title: string; seats: MarkedSeat[] 
       <Card fill="sand" gap="xs" padding="lg">
         {focus && <AppText variant="label">{focus.guestName ? t("hunts.guestStand") : t("hunts.yourStand")}</AppText>}
         <AppText variant="title">{focus ? focus.facilityName : title}</AppText>
-        <AppText>{dotted(focus && title, seats[0] && format.span(seats[0]))}</AppText>
-        {!focus && <AppText variant="small">{t("hunts.notSeated")}</AppText>}
+        <AppText>{seats[0] && format.span(seats[0])}</AppText>
+        <AppText variant="small">{focus ? title : t("hunts.notSeated")}</AppText>
       </Card>
-      <PlanMap seats={seats} focusId={focusId} frame={focus ? [focus, ...neighbours] : seats} />
-      {focus && (
-        <Button
-          look="secondary"
-          icon="map-outline"
-          label={t("hunts.showOnMap")}
-          onPress={() => openTab("Map", { focus: focus.facilityId })}
-        />
-      )}
+      <PlanMap seats={seats} focus={focus} frame={focus ? [focus, ...neighbours] : seats} />
       {neighbours.length > 0 && (
         <Section title={t("hunts.neighbours")}>
           {neighbours.map((seat) => (

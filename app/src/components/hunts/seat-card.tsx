@@ -25,7 +25,7 @@ export function SeatCard({ seat, children }: { seat: MarkedSeat; children?: Reac
       leading={mark}
       title={words.holder(seat)}
       subtitle={seat.facilityName}
-      onPress={() => open("Map", { focus: seat.facilityId })}
+      onPress={() => open("Facility", { id: seat.facilityId })}
     >
       {children}
     </ListCard>

@@ -1,4 +1,4 @@
-import type { ReactNode } from "react";
+import { useState, type ReactNode } from "react";
 import { FACILITY_ICONS } from "../../constants/facilities";
 import { useTerritories } from "../../hooks/map/use-territories";
 import { dotted } from "../../utils/format";
@@ -13,6 +13,10 @@ export function SeatingMap({
   onPick,
 }: Seating & { onPick(facilityId: string): void }): ReactNode {
   const territories = useTerritories();
+  const [frame] = useState(() => {
+    const assigned = stands.filter(({ id }) => onStand(hunters, id));
+    return assigned.length > 2 ? assigned : stands;
+  });
   const pins = stands.map(({ id, lat, lng, name, type }): MapPin => {
     const hunter = onStand(hunters, id);
     const who = hunter && (hunter.guestName ?? hunter.userName);
@@ -21,13 +25,13 @@ export function SeatingMap({
       lat,
       lng,
       label: dotted(name, who),
-      caption: who,
+      caption: who ?? name,
       icon: hunter ? "account" : FACILITY_ICONS[type],
       color: hunter ? "primary" : "outline",
       badge: onStand(rivals, id) && { icon: "exclamation-thick", color: "danger" },
     };
   });
   return (
-    <MapCanvas areas={territories} pins={pins} frame={stands} clustered={false} onPinPress={({ id }) => onPick(id)} />
+    <MapCanvas areas={territories} pins={pins} frame={frame} clustered={false} onPinPress={({ id }) => onPick(id)} />
   );
 }

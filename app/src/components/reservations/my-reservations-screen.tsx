@@ -30,7 +30,7 @@ function OwnReservation({ held, now }: { held: Reservation; now: number }): Reac
       <ListCard
         icon={FACILITY_ICONS.hide}
         title={held.facilityName}
-        onPress={() => (eventId ? open("HuntPlan", { id: eventId }) : open("Map", { focus: held.facilityId }))}
+        onPress={() => (eventId ? open("HuntPlan", { id: eventId }) : open("Facility", { id: held.facilityId }))}
       >
         <AppText>{format.span(held)}</AppText>
         {isRunning(held, now) && <StatusTag tone="good" icon="binoculars" text={t("reservations.running")} />}

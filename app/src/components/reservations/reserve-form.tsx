@@ -1,7 +1,6 @@
 import { placedSeats } from "@waidkreis/contracts/rules/hunt-plan";
 import { nearby, NEARBY_METRES } from "@waidkreis/contracts/rules/neighbours";
-import { sitsOn } from "@waidkreis/contracts/rules/sits";
-import { overlap, spokenSlotOf } from "@waidkreis/contracts/rules/slots";
+import { overlap } from "@waidkreis/contracts/rules/slots";
 import type { Span } from "@waidkreis/contracts/rules/time";
 import { day as calendarDay } from "@waidkreis/contracts/schemas/common";
 import type { Facility } from "@waidkreis/contracts/schemas/facilities";
@@ -10,7 +9,6 @@ import type { ReactNode } from "react";
 import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { useFormat } from "../../hooks/common/use-format";
-import { useNow } from "../../hooks/common/use-now";
 import { clashIn, useReservationWords } from "../../hooks/reservations/use-reservation-words";
 import { useReserveForm } from "../../hooks/reservations/use-reserve-form";
 import { useStands } from "../../hooks/reservations/use-stands";
@@ -18,9 +16,9 @@ import { dotted } from "../../utils/format";
 import { typedSlot } from "../../utils/reservations/slot-form";
 import { AppText } from "../common/app-text";
 import { Card } from "../common/card";
-import { Chips } from "../common/chips";
 import { FormScreen } from "../common/form-screen";
 import { Note } from "../common/status";
+import { SitChips } from "./sit-chips";
 import { SkyCard } from "./sky-card";
 import { SlotFields } from "./slot-fields";
 
@@ -35,14 +33,12 @@ export function ReserveForm({ stand, reservations, suggested }: Props): ReactNod
   const { t } = useTranslation();
   const { span, timeZone } = useFormat();
   const words = useReservationWords();
-  const now = useNow();
   const { data: stands = [] } = useStands();
   const form = useReserveForm(stand.id, suggested);
   const values = useWatch({ control: form.control });
 
   const day = calendarDay.safeParse(values.day).data;
   const slot = typedSlot(values, timeZone);
-  const sits = day ? sitsOn(day, { place: stand, timeZone, now }) : [];
   const meanwhile = reservations.filter((held) => slot && overlap(held, slot));
   const rival = meanwhile.find((held) => held.facilityId === stand.id);
   const elsewhere = meanwhile.filter((held) => held.facilityId !== stand.id);
@@ -64,14 +60,7 @@ export function ReserveForm({ stand, reservations, suggested }: Props): ReactNod
         <AppText>{slot ? span(slot) : t("reservations.chooseHours")}</AppText>
       </Card>
       <SlotFields control={form.control}>
-        {sits.length > 0 && (
-          <Chips
-            label={t("reservations.sit")}
-            options={sits.map((sit) => ({ value: sit, label: t(`reservations.sits.${sit.name}`) }))}
-            value={sits.find((sit) => sit.end === slot?.end)}
-            onChange={(sit) => form.reset(spokenSlotOf(sit, timeZone))}
-          />
-        )}
+        <SitChips form={form} place={stand} day={day} />
       </SlotFields>
       {rival && !failure && (
         <Note

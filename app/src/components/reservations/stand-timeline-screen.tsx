@@ -62,7 +62,7 @@ export function StandTimelineScreen(): ReactNode {
           <Touchable
             onPress={() =>
               stand.closed || day < today
-                ? open("Map", { focus: stand.id })
+                ? open("Facility", { id: stand.id })
                 : open("Reserve", { facilityId: stand.id, day })
             }
           >
@@ -70,7 +70,11 @@ export function StandTimelineScreen(): ReactNode {
               <AppText variant="strong" grow>
                 {stand.name}
               </AppText>
-              {stand.closed && <StatusTag tone="danger" icon="cancel" text={t("reservations.timeline.closed")} />}
+              {stand.closed && (
+                <Row>
+                  <StatusTag tone="danger" icon="cancel" text={t("reservations.timeline.closed")} />
+                </Row>
+              )}
               <Icon name="chevron-right" color="muted" />
             </Row>
           </Touchable>

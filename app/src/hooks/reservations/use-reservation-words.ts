@@ -11,7 +11,7 @@ type Clash = Span & { name: string; stand: string };
 interface ReservationWords {
   /** Who sits there. A guest is named with their host. */
   holder(held: Pick<Reservation, "guestName" | "userName">): string;
-  /** 06:00–09:00 on that day, and with the days where it reaches into another. */
+  /** 21:00–02:00 if it starts on that day, and otherwise with its days. */
   hours(span: Span, day: string): string;
   until(span: Span): string;
   distance(neighbour: Neighbour<object>): string;
@@ -32,7 +32,7 @@ export function useReservationWords(): ReservationWords {
     const words: ReservationWords = {
       holder: ({ guestName, userName }) => (guestName ? t("reservations.guest", { guestName, userName }) : userName),
       hours: ({ start, end }, day) =>
-        isOn(start, day) && isOn(end, day) ? `${format.time(start)}–${format.time(end)}` : format.span({ start, end }),
+        isOn(start, day) ? `${format.time(start)}–${format.time(end)}` : format.span({ start, end }),
       until: ({ end }) =>
         t(isOn(end, format.today()) ? "reservations.until" : "reservations.untilTomorrow", { time: format.time(end) }),
       distance: ({ metres, direction }) =>
