@@ -1,4 +1,4 @@
-import { QueryClient, type InfiniteData } from "@tanstack/react-query";
+import { QueryClient, type InfiniteData, type Query } from "@tanstack/react-query";
 import { resourceOf, urlOf, type Route, type RouteInput } from "@waidkreis/contracts/routes/route";
 import type { List } from "@waidkreis/contracts/schemas/common";
 import { ApiError } from "./api-error";
@@ -80,13 +80,17 @@ export function findListed(list: Route, id: string): { record: unknown; updatedA
     .find(({ record }) => record);
 }
 
+/** The hashed keys of what must be current offline too, and so is refreshed even while no screen shows it. */
+export const keptCurrent = new Set<string>();
+
 export async function refreshResources(resources: readonly string[]): Promise<void> {
-  const filter = {
-    predicate: ({ queryKey }: { queryKey: readonly unknown[] }) => resources.includes(queryKey[0] as string),
-  };
+  const predicate = ({ queryKey }: Query): boolean => resources.includes(queryKey[0] as string);
   // A first load that is still under way may have been answered before the change.
-  await queryClient.cancelQueries(filter);
-  await queryClient.invalidateQueries(filter);
+  await queryClient.cancelQueries({ predicate });
+  await queryClient.invalidateQueries({
+    predicate: (query) => predicate(query) && (query.isActive() || keptCurrent.has(query.queryHash)),
+    refetchType: "all",
+  });
 }
 
 export function refreshAfter(write: Route): Promise<void> {
