@@ -20,7 +20,7 @@ test("an admin abroad plans, exports, changes and deletes an event in the group'
   await button(page, /Jägerball.*4\. Juli 2099 · 19:30–02:00/).click();
 
   const download = page.waitForEvent("download");
-  await button(page, "In meinen Kalender").click();
+  await button(page, "In Kalender").click();
   const file = await readFile(await (await download).path(), "utf8");
   expect(file).toContain("DTSTART:20990704T173000Z\r\nDTEND:20990705T000000Z\r\nSUMMARY:Jägerball");
 
@@ -91,7 +91,7 @@ test("calendar and contacts read offline unopened, and a reply waits for the sig
   await expect(choice(page, "Ja")).toBeChecked();
 
   await page.context().setOffline(false);
-  await expect(shown(page, /^1 Zusage$/)).toBeVisible();
+  await expect(shown(page, /^1\sZusage$/)).toBeVisible();
   await expect(shown(page, "Wartet auf Versand")).toBeHidden();
 });
 

@@ -3,6 +3,7 @@ import type { GroupEvent } from "@waidkreis/contracts/schemas/events";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
+import { SPACE } from "../../constants/theme";
 import { useFormat } from "../../hooks/common/use-format";
 import { useNavigate } from "../../hooks/routing/use-navigate";
 import { kindLook, turnoutOf, whenOf } from "../../utils/event-wording";
@@ -20,7 +21,7 @@ export function EventCard({ event, caption }: { event: GroupEvent; caption?: str
   const { first } = eventDays(event, format.timeZone);
   return (
     <Card fill={caption ? "sand" : "card"} onPress={() => open("Event", { id: event.id })}>
-      <Row gap="md">
+      <Row gap="none">
         <Card aria-hidden fill={caption ? "card" : "sand"} gap="none" padding="sm" style={styles.leaf}>
           <Icon name={kindLook(event.kind, t).icon} color="primary" />
           <AppText variant="title">{Number(first.slice(8))}</AppText>
@@ -45,4 +46,6 @@ export function EventCard({ event, caption }: { event: GroupEvent; caption?: str
   );
 }
 
-const styles = StyleSheet.create({ leaf: { minWidth: 52, alignItems: "center", alignSelf: "flex-start" } });
+const styles = StyleSheet.create({
+  leaf: { minWidth: 52, marginRight: SPACE.md, alignItems: "center", alignSelf: "flex-start" },
+});

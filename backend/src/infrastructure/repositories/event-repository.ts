@@ -80,3 +80,7 @@ export async function saveReply(db: Executor, eventId: string, userId: string, r
     .values({ eventId, userId, ...reply })
     .onConflictDoUpdate({ target: [eventReplies.eventId, eventReplies.userId], set: reply });
 }
+
+export async function removeRepliesOfUser(tx: Executor, userId: string): Promise<void> {
+  await tx.delete(eventReplies).where(eq(eventReplies.userId, userId));
+}
