@@ -150,7 +150,7 @@ export const DEMO_POSTS: DemoPost[] = [
     body: "Für das kommende Jagdjahr, rund 120 ha Wald und Feld. Unentgeltlich gegen Hilfe beim Hochsitzbau.",
     contactPhone: "0171 39200 32",
   },
-  { kind: "reel", by: 3, at: [-1, "08:30"], title: "Bock im Morgennebel", clip: "roeDeer" },
+  { kind: "reel", by: 3, at: [-1, "08:30"], title: "Bock im ersten Licht", clip: "roeDeer" },
   { kind: "reel", by: 1, at: [-4, "22:15"], title: "Rotte auf dem Weg zur Kirrung", clip: "boar" },
   { kind: "reel", by: 4, at: [-10, "17:10"], title: "Abend an der Eichenkanzel", clip: "hide" },
 ];

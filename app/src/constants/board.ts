@@ -6,7 +6,7 @@ export const POST_ICONS: Record<PostKind, IconName> = {
   experience: "campfire",
   sale: "tag-outline",
   wanted: "magnify",
-  venison: "food-drumstick-outline",
+  venison: "food-steak",
   opportunity: "handshake-outline",
   reel: "movie-open-play-outline",
 };

@@ -10,14 +10,14 @@ function ExperienceFields({ form, isNew }: KindFieldsProps): ReactNode {
   const { t } = useTranslation();
   return (
     <>
-      <TitleField form={form} optional />
-      <TextAndPhotos form={form} as="story" />
       {isNew && (
         <Card gap="none">
           <SwitchField control={form.control} name="anonymous" label={t("board.fields.anonymous")} />
           <AppText variant="small">{t("board.fields.anonymousHint")}</AppText>
         </Card>
       )}
+      <TitleField form={form} optional />
+      <TextAndPhotos form={form} as="story" />
     </>
   );
 }

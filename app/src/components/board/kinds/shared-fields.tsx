@@ -1,9 +1,9 @@
-import { speciesName, type Species } from "@waidkreis/contracts/rules/species";
-import type { Language } from "@waidkreis/contracts/schemas/common";
+import type { Species } from "@waidkreis/contracts/rules/species";
 import type { ReactNode } from "react";
 import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import type { PostForm } from "../../../hooks/board/use-post-form";
+import { useSpeciesOptions } from "../../../hooks/harvest/use-species-options";
 import { useUser } from "../../../hooks/session/use-user";
 import { AppText } from "../../common/app-text";
 import { Button } from "../../common/button";
@@ -42,8 +42,8 @@ export function TextAndPhotos({
 }
 
 export function SpeciesField({ form, among, grow }: Props & { among: Species[]; grow?: boolean }): ReactNode {
-  const { t, i18n } = useTranslation();
-  const named = among.map((value) => ({ value, label: speciesName(value, i18n.language as Language) }));
+  const { t } = useTranslation();
+  const named = useSpeciesOptions(among);
   const options: Option<Species | null>[] = [{ value: null, label: t("board.fields.noSpecies") }, ...named];
   return (
     <ChoiceField

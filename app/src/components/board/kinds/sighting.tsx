@@ -3,6 +3,7 @@ import { ALL_SPECIES } from "@waidkreis/contracts/rules/species";
 import type { Point } from "@waidkreis/contracts/schemas/common";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
+import { POST_ICONS } from "../../../constants/board";
 import { useTerritories } from "../../../hooks/map/use-territories";
 import { ClockField } from "../../common/fields/clock-field";
 import { DayField } from "../../common/fields/day-field";
@@ -19,7 +20,8 @@ function SightingFields({ form }: KindFieldsProps): ReactNode {
   const { control, setValue } = form;
 
   function prefillTerritory(place: Point | null): void {
-    if (place) setValue("inTerritory", territoryAt(territories, place) !== undefined);
+    // Without the territories at hand it stays open, and the server decides.
+    if (place && territories.length > 0) setValue("inTerritory", territoryAt(territories, place) !== undefined);
   }
 
   return (
@@ -32,7 +34,12 @@ function SightingFields({ form }: KindFieldsProps): ReactNode {
         <DayField control={control} name="day" label={t("board.fields.day")} grow />
         <ClockField control={control} name="clock" label={t("board.fields.clock")} grow />
       </Row>
-      <PlaceField control={control} label={t("board.fields.place")} onPicked={prefillTerritory} />
+      <PlaceField
+        control={control}
+        label={t("board.fields.place")}
+        icon={POST_ICONS.sighting}
+        onPicked={prefillTerritory}
+      />
       <SwitchField control={control} name="inTerritory" label={t("board.inTerritory")} />
       <TextAndPhotos form={form} as="remark" />
     </>

@@ -40,6 +40,8 @@ export function ReelPager({ reels, startId, loadMore }: Props): ReactNode {
   const remaining = reels.length - 1 - index;
 
   function follow(offset: number): void {
+    // In a browser, a screen that lies behind another reports being at the top.
+    if (!focused) return;
     const page = Math.round(offset / height);
     setShownId(reels[page]?.id ?? shownId);
     if (page >= reels.length - 3) loadMore?.();
