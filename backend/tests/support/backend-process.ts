@@ -1,4 +1,4 @@
-import { spawn } from "node:child_process";
+import { execFileSync, spawn } from "node:child_process";
 import { once } from "node:events";
 import { fileURLToPath } from "node:url";
 
@@ -28,7 +28,7 @@ export async function startProcess(settings: Record<string, string>) {
 
   return {
     url,
-    pid: child.pid,
+    megabytes: () => Math.round(Number(execFileSync("ps", ["-o", "rss=", "-p", String(child.pid)])) / 1024),
     log: () => output,
     /** Yields the exit code. */
     async stop(signal: NodeJS.Signals = "SIGTERM"): Promise<number | null> {

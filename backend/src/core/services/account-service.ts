@@ -1,4 +1,5 @@
 import type { User } from "@waidkreis/contracts/schemas/account";
+import { removeRepliesOfUser } from "../../infrastructure/repositories/event-repository";
 import { deleteGroup } from "../../infrastructure/repositories/group-repository";
 import {
   countOtherActive,
@@ -39,6 +40,7 @@ export function deleteAccount({ db }: Context, { id, groupId }: Account): Promis
     if (isLastAdmin && others.members > 0) throw new Refusal("lastAdmin");
 
     await removePostsOfUser(tx, id);
+    await removeRepliesOfUser(tx, id);
     await removeNewsOfUser(tx, id);
     await removeFilesOfUser(tx, id);
     await withdrawNotices(tx, [id]);

@@ -1,6 +1,7 @@
 import { accessRefusal } from "@waidkreis/contracts/rules/access";
 import type { Member, MemberChanges } from "@waidkreis/contracts/schemas/members";
 import { lock, type Executor } from "../../infrastructure/database";
+import { removeRepliesOfUser } from "../../infrastructure/repositories/event-repository";
 import { findGroup } from "../../infrastructure/repositories/group-repository";
 import {
   activatePending,
@@ -49,7 +50,10 @@ export function changeMember(context: Context, actor: Actor, id: string, changes
     await updateUser(tx, id, changes);
     if (before.status === "pending" && after.status === "active") await welcome(tx, actor.groupId, [id]);
     if (after.status === "blocked") await withdrawNotices(tx, [id]);
-    if (accessRefusal("member", after)) await cancelReservationsOfUser(tx, id, context.now());
+    if (accessRefusal("member", after)) {
+      await removeRepliesOfUser(tx, id);
+      await cancelReservationsOfUser(tx, id, context.now());
+    }
     return after;
   });
 }
