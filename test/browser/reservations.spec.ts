@@ -51,6 +51,8 @@ test("three taps reserve a stand from the map, warned of a neighbour whom the li
   await button(page, "Trotz Nachbar reservieren").click();
   await expect.poll(() => heldBy(gisela)).toMatchObject([{ facilityName: "Eichenkanzel" }]);
 
+  await expect(button(page, /^Moorleiter · Karl Vogt bis/)).toBeVisible();
+  await button(page, "Schließen").click();
   await button(page, /^Wer ist draußen/).click();
   await expect(page.getByRole("heading", { name: "Jetzt draußen" })).toBeVisible();
   await expect(button(page, /^Karl Vogt Moorleiter bis/)).toBeVisible();

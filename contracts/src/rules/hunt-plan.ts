@@ -7,6 +7,8 @@ import { clockOf, dayOf, instantAt, iso, millis, type Span } from "./time";
 
 export const MOST_STANDS_IN_PLAN = 300;
 
+const collator = new Intl.Collator("de", { numeric: true });
+
 export type MarkedSeat = Reservation & Point & { mark: string };
 
 export function sameHunter(one: Assignment, other: Assignment): boolean {
@@ -31,8 +33,7 @@ export function movedHours(plan: Span, before: EventTime, after: EventTime, time
 
 /** Sorts "Bock 2" before "Bock 10". */
 export function compareStandNames(one: string, other: string): number {
-  const padded = (name: string): string => name.replace(/\d+/g, (digits) => digits.padStart(6, "0"));
-  return padded(one).localeCompare(padded(other));
+  return collator.compare(one, other);
 }
 
 /** Each reservation with the position of its stand, in the order of the stands' names. */

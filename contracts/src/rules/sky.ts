@@ -8,9 +8,9 @@ const MOON_BETWEEN = ["waxing-crescent", "waxing-gibbous", "waning-gibbous", "wa
 const DAYS_PER_QUARTER = 7.38;
 
 /** Dawn and dusk are those of civil twilight. Far north, any of the four may not happen. */
-export type Sun = Record<(typeof SUN_EVENTS)[number], string | null>;
+type Sun = Record<(typeof SUN_EVENTS)[number], string | null>;
 
-export interface Moon {
+interface Moon {
   phase: (typeof MOON_QUARTERS | typeof MOON_BETWEEN)[number];
   percent: number;
 }

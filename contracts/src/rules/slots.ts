@@ -1,7 +1,7 @@
 import type { Facility } from "../schemas/facilities";
 import { clockOf, dayOf, HOUR_MS, instantAt, iso, millis, MINUTE_MS, shiftDay, type Moment, type Span } from "./time";
 
-export const SHORTEST_SLOT_MINUTES = 30;
+const SHORTEST_SLOT_MINUTES = 30;
 export const LONGEST_SLOT_HOURS = 24;
 
 export function canReserve({ reservable, closed }: Pick<Facility, "reservable" | "closed">): boolean {

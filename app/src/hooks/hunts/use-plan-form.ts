@@ -10,7 +10,7 @@ import { send } from "../data/write";
 import { useAppForm, type AppForm } from "../form/use-app-form";
 import { useNavigate } from "../routing/use-navigate";
 
-export type PlanValues = SpokenSlot & { items: Assignment[] };
+type PlanValues = SpokenSlot & { items: Assignment[] };
 
 /** `stillPossible` leaves out seats whose stand was closed, or whose hunter left, while the form was open. */
 export function usePlanForm(id: string, plan: Plan, stillPossible: (seat: Assignment) => boolean): AppForm<PlanValues> {

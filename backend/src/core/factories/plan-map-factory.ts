@@ -79,11 +79,11 @@ export function planMap(pins: Pin[], territories: Shape[]): string {
 
   return [
     `<svg xmlns="http://www.w3.org/2000/svg" width="${MAP_WIDTH}" height="${HEIGHT}" viewBox="0 0 ${MAP_WIDTH} ${HEIGHT}">`,
+    `<path d="${gridPath(step)}" fill="none" stroke="${rule}" stroke-width="0.4"/>`,
     ...territories.map(
       ({ polygon, holes }) =>
         `<path d="${[polygon, ...holes].map(ring).join("")}" fill="${fir}" fill-opacity="0.08" fill-rule="evenodd" stroke="${fir}" stroke-width="1.2" stroke-linejoin="round"/>`,
     ),
-    `<path d="${gridPath(step)}" fill="none" stroke="${rule}" stroke-width="0.4"/>`,
     ...discs.map(
       ({ x, y, at }) =>
         `<path d="M${at.x} ${at.y}L${x} ${y}" stroke="${ink}"/><circle cx="${at.x}" cy="${at.y}" r="1.8" fill="${ink}"/>`,

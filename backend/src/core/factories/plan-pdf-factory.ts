@@ -105,7 +105,7 @@ function standSection({ seats, facilities, territories }: PlanSheet, words: Word
 function trackingSection({ dogHandlers }: PlanSheet, words: Words): Content {
   const rows = dogHandlers.map(({ name, phone, note }) => [
     name,
-    { text: phone, bold: true },
+    { text: phone.replace(/[,;]\s*(?=[\d+(])/g, "\n"), bold: true },
     note.replace(/\s+/g, " ").replace(NOTE_START, "$1 …"),
   ]);
   return {
