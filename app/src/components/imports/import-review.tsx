@@ -3,7 +3,6 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { useFormat } from "../../hooks/common/use-format";
 import type { Offered, Ticks } from "../../hooks/imports/use-ticks";
-import { dotted } from "../../utils/format";
 import { AppText } from "../common/app-text";
 import { Button } from "../common/button";
 import { Card } from "../common/card";
@@ -71,14 +70,15 @@ export function ImportReview({ file, lists, ticks, onSave, children }: Props): R
       renderItem={(row) =>
         "offers" in row ? (
           <ListHeading list={row} ticks={ticks} />
+        ) : row.item.known ? (
+          <ListCard icon="minus" title={row.label} subtitle={t(`imports.${kind}.known`)} />
         ) : (
           <Card padding="sm">
             <Toggle
               role="checkbox"
               label={row.label}
-              hint={dotted(row.item.known && t(`imports.${kind}.known`), row.hint)}
+              hint={row.hint}
               value={ticks.isTicked(row.item)}
-              disabled={row.item.known}
               onChange={(ticked) => ticks.tick([row.item], ticked)}
             />
           </Card>

@@ -2,8 +2,8 @@ import type { MapSelection } from "@waidkreis/contracts/schemas/imports";
 import { useMemo, useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { useWindowDimensions, View } from "react-native";
-import { FACILITY_ICONS } from "../../constants/facilities";
 import { SPACE } from "../../constants/theme";
+import { facilityPin } from "../../utils/map/facility-pin";
 import { Button } from "../common/button";
 import { Card } from "../common/card";
 import { Dialog } from "../common/dialog";
@@ -19,16 +19,8 @@ export function SelectionMap({ selection: { territories, facilities } }: { selec
   const [enlarged, setEnlarged] = useState(false);
   const areas = useMemo(() => territories.map((one, index) => ({ ...one, id: `territory-${index}` })), [territories]);
   const pins = useMemo(
-    () =>
-      facilities.map(({ lat, lng, name, type }, index) => ({
-        id: `facility-${index}`,
-        lat,
-        lng,
-        label: name,
-        caption: enlarged ? name : undefined,
-        icon: FACILITY_ICONS[type],
-      })),
-    [facilities, enlarged],
+    () => facilities.map((one, index) => facilityPin({ ...one, id: `facility-${index}` })),
+    [facilities],
   );
 
   return (
