@@ -18,7 +18,7 @@ const dark: MapColors = {
   gridFine: "rgba(205, 185, 161, 0.04)",
   grid: "rgba(205, 185, 161, 0.12)",
   boundary: "#B07A4B",
-  tints: ["#3F5A38", "#5E582E", "#33564D", "#634B2F", "#4C5A29", "#51445C", "#415852"],
+  tints: ["#557A4B", "#7D753E", "#457468", "#84643F", "#667937", "#6E5C7C", "#58776F"],
   lettering: "#CDB9A1",
   rim: "#141413",
   own: "#7DB2F5",

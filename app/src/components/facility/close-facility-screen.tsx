@@ -7,10 +7,12 @@ import { useAppForm } from "../../hooks/form/use-app-form";
 import { useNavigate } from "../../hooks/routing/use-navigate";
 import { TextField } from "../common/fields/text-field";
 import { FormScreen } from "../common/form-screen";
+import { ListCard } from "../common/list-card";
 import { CancellationNote } from "./cancellation-note";
+import { FacilityDisc } from "./facility-card";
 import { screenAboutFacility } from "./screen-about-facility";
 
-function ClosingForm({ facility: { id, name, reservable } }: { facility: Facility }): ReactNode {
+function ClosingForm({ facility: { id, type, name, reservable } }: { facility: Facility }): ReactNode {
   const { t } = useTranslation();
   const { back } = useNavigate();
   const label = t("facilities.closing.title", { name });
@@ -26,14 +28,13 @@ function ClosingForm({ facility: { id, name, reservable } }: { facility: Facilit
   });
 
   return (
-    <FormScreen title={label} form={form} submitLabel={t("facilities.closing.close")}>
-      <TextField
-        control={form.control}
-        name="closedReason"
-        label={t("facilities.closing.reason")}
-        hint={t("facilities.closing.reasonHint")}
-        optional
+    <FormScreen title={t("facilities.closing.heading")} form={form} submitLabel={t("facilities.closing.close")}>
+      <ListCard
+        leading={<FacilityDisc type={type} name={name} />}
+        title={name}
+        subtitle={t("facilities.closing.reasonHint")}
       />
+      <TextField control={form.control} name="closedReason" label={t("facilities.closing.reason")} optional />
       {reservable && <CancellationNote facilityId={id} />}
     </FormScreen>
   );

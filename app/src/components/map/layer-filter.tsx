@@ -4,7 +4,7 @@ import { useAtom } from "jotai";
 import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { hiddenLayersAtom, type MapLayer } from "../../atoms/map-atoms";
-import { CONCERN_MARKS, FACILITY_COLORS, FACILITY_ICONS } from "../../constants/facilities";
+import { FACILITY_COLORS, FACILITY_ICONS } from "../../constants/facilities";
 import { SIGHTING_MARK, type MapEntry } from "../../hooks/map/use-map-content";
 import type { PinMark } from "../../utils/map/scene";
 import { AppText } from "../common/app-text";
@@ -13,6 +13,7 @@ import { Dialog } from "../common/dialog";
 import { Column, Row } from "../common/layout";
 import { StatusTag } from "../common/status";
 import { Toggle } from "../common/toggle";
+import { FacilityTags } from "../facility/facility-tags";
 import { MarkerFace } from "./bases/marker-face";
 import { MapButton } from "./map-button";
 
@@ -64,16 +65,13 @@ export function LayerFilter({ entries }: { entries: MapEntry[] }): ReactNode {
             ))}
           </Column>
           <AppText variant="label">{t("map.filter.key")}</AppText>
-          <Row wrap gap="xs">
-            {CONCERNS.map((concern) => (
-              <StatusTag
-                key={concern}
-                text={t(`facilities.concerns.${concern}`)}
-                tone={CONCERN_MARKS[concern].color}
-                icon={CONCERN_MARKS[concern].icon}
-              />
-            ))}
-          </Row>
+          <Column gap="xs">
+            <Row wrap gap="xs">
+              <StatusTag text={t("map.filter.takenNow")} tone="danger" icon="account" />
+              <StatusTag text={t("map.filter.takenLater")} tone="warning" icon="clock-outline" />
+            </Row>
+            <FacilityTags concerns={[...CONCERNS]} />
+          </Column>
         </Dialog>
       )}
     </>

@@ -78,7 +78,8 @@ function MeasuredMap(props: MapCanvasProps & { size: Size }): ReactNode {
     startsWide: wantsGoogle || !props.onPinDrop,
     startsAtUser: props.startsAtUser,
   });
-  const { markers, clusters } = useMarkers({ areas, pins, clustered, hasTiles }, camera, size);
+  // A small picture would only cut the names off.
+  const { markers, clusters } = useMarkers({ areas: still ? NONE : areas, pins, clustered, hasTiles }, camera, size);
   const [heap, setHeap] = useState<MapPin[]>();
 
   const obey = useEffectEvent((move: typeof steer) => move && setCamera(move(camera, size)));

@@ -8,6 +8,7 @@ import { useMemo, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, useWindowDimensions } from "react-native";
 import { hiddenLayersAtom } from "../../atoms/map-atoms";
+import { SPACE } from "../../constants/theme";
 import { useList } from "../../hooks/data/use-read";
 import { useMapContent } from "../../hooks/map/use-map-content";
 import { usePinFocus } from "../../hooks/map/use-pin-focus";
@@ -135,5 +136,5 @@ export function MapScreen({ focus }: { focus?: string }): ReactNode {
 
 const styles = StyleSheet.create({
   floating: { maxWidth: "100%", pointerEvents: "box-none" },
-  main: { flex: 1 },
+  main: { flex: 1, paddingHorizontal: SPACE.xs },
 });

@@ -73,7 +73,7 @@ export function BoundaryPanel({
               {describeProblem(shownProblem)}
             </AppText>
           ) : (
-            <AppText variant="small">{hint}</AppText>
+            (!undo || problem) && <AppText variant="small">{hint}</AppText>
           )}
         </Column>
         <IconButton

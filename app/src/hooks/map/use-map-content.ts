@@ -4,6 +4,7 @@ import type { Facility } from "@waidkreis/contracts/schemas/facilities";
 import { useMemo } from "react";
 import { useTranslation } from "react-i18next";
 import type { MapLayer } from "../../atoms/map-atoms";
+import { POST_ICONS } from "../../constants/board";
 import { CONCERN_MARKS } from "../../constants/facilities";
 import { dotted } from "../../utils/format";
 import { facilityPin } from "../../utils/map/facility-pin";
@@ -19,7 +20,7 @@ export type MapEntry = { pin: MapPin; layer: MapLayer } & (
   { facility: Facility; concerns: Concern[]; occupancy?: Occupancy } | { sighting: Sighting }
 );
 
-export const SIGHTING_MARK = { icon: "binoculars", color: "ink" } as const;
+export const SIGHTING_MARK = { icon: POST_ICONS.sighting, color: "ink" } as const;
 
 export function useMapContent(): { entries: MapEntry[]; takenNow: number } {
   const { t } = useTranslation();

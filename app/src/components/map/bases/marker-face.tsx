@@ -75,14 +75,11 @@ export function MarkerFace(face: Face): ReactNode {
       {badge && <Mark mark={badge} style={styles.right} />}
       {caption ? (
         <View style={[styles.captionRoom, selected && styles.belowRing]}>
-          <AppText
-            variant="tiny"
-            numberOfLines={1}
-            allowFontScaling={false}
-            style={[styles.caption, { backgroundColor: colors.panel }]}
-          >
-            {caption}
-          </AppText>
+          <View style={[styles.caption, { backgroundColor: colors.panel }]}>
+            <AppText variant="tiny" numberOfLines={1} allowFontScaling={false}>
+              {caption}
+            </AppText>
+          </View>
         </View>
       ) : null}
     </View>
@@ -112,6 +109,6 @@ const styles = StyleSheet.create({
   },
   belowDot: { top: TARGET / 2 + 6 },
   belowRing: { top: TARGET + 1 },
-  caption: { borderRadius: RADIUS, overflow: "hidden", paddingHorizontal: SPACE.xs, paddingVertical: 1 },
+  caption: { borderRadius: RADIUS, maxWidth: "100%", paddingHorizontal: SPACE.xs, paddingVertical: 1 },
   name: { ...MARKER_SIZES.name, justifyContent: "center" },
 });

@@ -18,12 +18,12 @@ const fir = (x: number, y: number): string => `M${x} ${y}v-3m-5 0l5-12 5 12z`;
 const tuft = (x: number, y: number): string => `M${x} ${y}v-6m-3 6l-2-4m8 4l2-4`;
 const ORNAMENT = [fir(20, 30), fir(32, 36), fir(88, 98), tuft(90, 34), tuft(30, 100)].join("");
 
-/** Points less than a pixel and a half from the last one drawn are left out. */
-function lineThrough(points: Point[], zoom: number, origin: Pixel): string {
+/** Points less than `grain` pixels from the last one drawn are left out. */
+function lineThrough(points: Point[], zoom: number, origin: Pixel, grain = 1.5): string {
   const kept: Pixel[] = [];
   for (const point of points) {
     const [pixel, last] = [minus(project(point, zoom), origin), kept.at(-1)];
-    if (!last || apart(pixel, last) > 1.5) kept.push(pixel);
+    if (!last || apart(pixel, last) > grain) kept.push(pixel);
   }
   return `M${kept.map(({ x, y }) => `${x.toFixed(1)} ${y.toFixed(1)}`).join("L")}`;
 }
@@ -52,17 +52,20 @@ const Area = memo(function Area({
   ornament,
 }: PaintedArea & Pixel & { zoom: number; ornament: string }): ReactNode {
   const inside = useId();
-  const outline = [polygon, ...holes].map((ring) => `${lineThrough(ring, zoom, { x, y })}Z`).join("");
+  const traced = (grain?: number): string =>
+    [polygon, ...holes].map((ring) => `${lineThrough(ring, zoom, { x, y }, grain)}Z`).join("");
+  // The broad band is the costliest part to paint, and too soft to show detail.
+  const [outline, band] = [traced(), traced(6)];
   return (
-    <G fill="none" fillRule="evenodd" strokeLinejoin="round">
+    <G fill="none" fillRule="evenodd" strokeLinejoin="bevel">
       <Path d={outline} fill={tint} fillOpacity={isTerritory ? 0.27 : 0.14} />
       {isTerritory && (
         <>
           <ClipPath id={inside}>
-            <Path d={outline} clipRule="evenodd" />
+            <Path d={band} clipRule="evenodd" />
           </ClipPath>
           <Path
-            d={outline}
+            d={band}
             fill={`url(#${ornament})`}
             stroke={tint}
             strokeOpacity={0.4}
