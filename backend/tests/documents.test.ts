@@ -14,7 +14,12 @@ const { admin, addMember, group } = await server.foundGroup();
 const member = await addMember();
 const pdf = await drawPdf("Satzung");
 
-const fields = async () => ({ id: randomUUID(), folder: "Verein", title: "Satzung", fileKey: await upload(admin, pdf) });
+const fields = async () => ({
+  id: randomUUID(),
+  folder: "Verein",
+  title: "Satzung",
+  fileKey: await upload(admin, pdf),
+});
 const add = async () => admin.call(documentRoutes.create, { body: await fields() });
 
 async function noticesOf(targetId) {
@@ -45,7 +50,10 @@ test("another admin renames and moves it, which keeps its file and date and push
 
 test("a replaced file leaves the store, and the document describes the new one", async () => {
   const { id, fileKey } = await add();
-  const changed = await admin.call(documentRoutes.update, { params: { id }, body: { fileKey: await uploadDot(admin) } });
+  const changed = await admin.call(documentRoutes.update, {
+    params: { id },
+    body: { fileKey: await uploadDot(admin) },
+  });
   expect(changed.contentType).toBe("image/jpeg");
   expect(await member.call(mediaRoutes.read, { params: { key: changed.fileKey } })).toHaveLength(changed.sizeBytes);
   expect(await storedFiles(server)).not.toContain(fileKey);

@@ -51,7 +51,9 @@ describe("who may", () => {
     const [key, pending] = [await attached(admin), await addMember({}, { status: "pending" })];
     expect(await outcome(read(pending, key))).toBe("403 mediaNotAllowed");
     expect(await outcome(sendPdf(pending, 100))).toBe("403 mediaNotAllowed");
-    expect(await outcome(read(await addMember({}, { status: "active", role: "advertiser" }), key))).toBe("404 notFound");
+    expect(await outcome(read(await addMember({}, { status: "active", role: "advertiser" }), key))).toBe(
+      "404 notFound",
+    );
   });
 
   test("the cookie reads files and cannot upload", async () => {
@@ -85,7 +87,10 @@ describe("serving", async () => {
 
   test("only the reader's own cache may keep a file, and asking again costs no bytes", async () => {
     const { headers } = await read(member, key);
-    expect(headers).toMatchObject({ "cache-control": expect.stringMatching(/^private/), "x-content-type-options": "nosniff" });
+    expect(headers).toMatchObject({
+      "cache-control": expect.stringMatching(/^private/),
+      "x-content-type-options": "nosniff",
+    });
     expect(await read(member, key, { "if-none-match": headers.etag })).toMatchObject({ statusCode: 304, body: "" });
   });
 });

@@ -15,7 +15,16 @@ const PAPERS: { folder: string; title: string; daysAgo: number; blocks: Block[] 
     daysAgo: 210,
     blocks: [
       "Bitte für jedes Stück Schwarzwild einen eigenen Schein ausfüllen und mit der Probe abgeben.",
-      blanks("Wildmarke", "Revier", "Erleger", "Erlegt am", "Altersklasse", "Gewicht aufgebrochen", "Telefon", "Unterschrift"),
+      blanks(
+        "Wildmarke",
+        "Revier",
+        "Erleger",
+        "Erlegt am",
+        "Altersklasse",
+        "Gewicht aufgebrochen",
+        "Telefon",
+        "Unterschrift",
+      ),
       "Das Stück darf erst abgegeben werden, wenn das Ergebnis vorliegt.",
     ],
   },
@@ -75,7 +84,10 @@ const PAPERS: { folder: string; title: string; daysAgo: number; blocks: Block[] 
       "Warnkleidung tragen. Erst auf dem Stand laden und ihn vor dem Ende des Treibens nicht verlassen. Kugelfang ist nur der gewachsene Boden.",
       blanks("Name", "Stand", "Ansteller"),
       { heading: "Gesehen und beschossen" },
-      [["Uhrzeit", "Wildart", "Anzahl", "Schüsse", "Liegt?"], ...Array.from({ length: 24 }, () => Array(5).fill(" \n "))],
+      [
+        ["Uhrzeit", "Wildart", "Anzahl", "Schüsse", "Liegt?"],
+        ...Array.from({ length: 24 }, () => Array(5).fill(" \n ")),
+      ],
     ],
   },
 ];
@@ -86,5 +98,6 @@ export async function seedDocuments({ admin, asOf, at }: Demo): Promise<void> {
     await asOf(at(-daysAgo, "18:30"), () => admin.call(documentRoutes.create, { body }));
   }
   await add("Blühstreifen", "Blühstreifen am Mühlenweg im zweiten Jahr", 220, await drawPicture("flowers", "dawn"));
-  for (const { folder, title, daysAgo, blocks } of PAPERS) await add(folder, title, daysAgo, await drawPdf(title, blocks));
+  for (const { folder, title, daysAgo, blocks } of PAPERS)
+    await add(folder, title, daysAgo, await drawPdf(title, blocks));
 }

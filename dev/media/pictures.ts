@@ -26,7 +26,7 @@ const SUBJECTS = {
   venison: () => VENISON,
 } satisfies Record<string, (chance: Chance, light: Light) => string>;
 
-export type Motif = keyof typeof SUBJECTS;
+type Motif = keyof typeof SUBJECTS;
 
 /** A JPEG of 1,600 by 1,000 pixels. The same arguments always give the same picture. */
 export function drawPicture(motif: Motif, light: Light = "dawn"): Promise<Buffer> {

@@ -11,23 +11,44 @@ import { button, expect, field, INSTALLED, installed, shown, test } from "./fixt
 
 const posts = async (person) => (await person.call(newsRoutes.list)).items;
 const stored = (person, key, size = "full") => person.call(mediaRoutes.read, { params: { key }, query: { size } });
-const shownWidth = (scope) => scope.locator("img").last().evaluate((image) => image.naturalWidth);
+const shownWidth = (scope) =>
+  scope
+    .locator("img")
+    .last()
+    .evaluate((image) => image.naturalWidth);
 
-test("the app is closed in the middle of an upload: the post resumes, and never appears without its photo", async ({ server, visit }) => {
+test("the app is closed in the middle of an upload: the post resumes, and never appears without its photo", async ({
+  server,
+  visit,
+}) => {
   const { admin } = await server.foundGroup();
-  const unfinished = async () => (await readdir(server.context.settings.MEDIA_DIR)).filter((name) => name.startsWith("upload-"));
-  const sideways = await sharp(await drawPicture("hide")).resize(2400).withMetadata({ orientation: 6 }).toBuffer();
+  const unfinished = async () =>
+    (await readdir(server.context.settings.MEDIA_DIR)).filter((name) => name.startsWith("upload-"));
+  const sideways = await sharp(await drawPicture("hide"))
+    .resize(2400)
+    .withMetadata({ orientation: 6 })
+    .toBuffer();
   const page = await visit(admin, "/news/posts/write");
   await field(page, "Überschrift").fill("Die neue Kanzel steht");
   await attach(page, { name: "IMG_0815.JPG", mimeType: "image/jpeg", buffer: sideways });
   await expect.poll(() => shownWidth(page.getByRole("img", { name: "IMG_0815.JPG" }))).toBe(1250);
 
   const network = await page.context().newCDPSession(page);
-  await network.send("Network.emulateNetworkConditions", { offline: false, latency: 0, downloadThroughput: -1, uploadThroughput: 4_000 });
+  await network.send("Network.emulateNetworkConditions", {
+    offline: false,
+    latency: 0,
+    downloadThroughput: -1,
+    uploadThroughput: 4_000,
+  });
   await button(page, "Veröffentlichen").click();
   await expect.poll(unfinished).toHaveLength(1);
   // Closing the page first would lift the throttle and let the rest through.
-  await network.send("Network.emulateNetworkConditions", { offline: true, latency: 0, downloadThroughput: 0, uploadThroughput: 0 });
+  await network.send("Network.emulateNetworkConditions", {
+    offline: true,
+    latency: 0,
+    downloadThroughput: 0,
+    uploadThroughput: 0,
+  });
   await page.close();
   await expect.poll(unfinished).toEqual([]);
   expect(await posts(admin)).toEqual([]);
@@ -37,10 +58,16 @@ test("the app is closed in the middle of an upload: the post resumes, and never 
   await expect.poll(() => posts(admin)).not.toEqual([]);
   const items = await posts(admin);
   expect(items).toMatchObject([{ title: "Die neue Kanzel steht", attachments: [{ kind: "image" }] }]);
-  expect(await sharp(await stored(admin, items[0].attachments[0].key)).metadata()).toMatchObject({ width: 1250, height: 2000 });
+  expect(await sharp(await stored(admin, items[0].attachments[0].key)).metadata()).toMatchObject({
+    width: 1250,
+    height: 2000,
+  });
 });
 
-test("a clip is compressed, gets its poster and plays, while unusable files are named and left out", async ({ server, visit }) => {
+test("a clip is compressed, gets its poster and plays, while unusable files are named and left out", async ({
+  server,
+  visit,
+}) => {
   const { admin } = await server.foundGroup();
   const heavy = await stillClip(2, { framesPerSecond: 3, padding: 300_000 });
   const page = await visit(admin, "/news/posts/write");
@@ -56,7 +83,9 @@ test("a clip is compressed, gets its poster and plays, while unusable files are 
   await expect.poll(() => posts(admin)).toMatchObject([{ attachments: [{ kind: "video" }] }]);
 
   const [{ id, attachments }] = await posts(admin);
-  const encodes = await page.evaluate(async () => (await VideoEncoder.isConfigSupported({ codec: "avc1.64001f", width: 540, height: 960 })).supported);
+  const encodes = await page.evaluate(
+    async () => (await VideoEncoder.isConfigSupported({ codec: "avc1.64001f", width: 540, height: 960 })).supported,
+  );
   expect((await stored(admin, attachments[0].key)).length < heavy.length / 2).toBe(encodes);
   expect(await sharp(await stored(admin, attachments[0].key, "thumbnail")).metadata()).toMatchObject({ height: 900 });
   await page.goto(`/news/posts/${id}`);
@@ -64,7 +93,10 @@ test("a clip is compressed, gets its poster and plays, while unusable files are 
   await expect.poll(() => page.locator("video").evaluate((video) => video.currentTime)).toBeGreaterThan(0);
 });
 
-test("photos zoom and turn, read offline once seen, and leave the device of a blocked member", async ({ server, visit }) => {
+test("photos zoom and turn, read offline once seen, and leave the device of a blocked member", async ({
+  server,
+  visit,
+}) => {
   const { admin, addMember } = await server.foundGroup();
   const member = await addMember();
   const photo = async (motif) => ({ key: await upload(admin, await drawPicture(motif)), kind: "image", name: motif });

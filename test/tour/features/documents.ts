@@ -18,6 +18,10 @@ export default [
   { name: "documents-edit", as: "admin", path: pathWith("Zuschuss", ({ id }) => `/more/documents/${id}/edit`) },
   { name: "documents-pdf", as: "admin", path: pathWith("Jagdzeiten", ({ id }) => `/more/documents/${id}`) },
   { name: "documents-picture", as: "member", path: pathWith("Mühlenweg", ({ id }) => `/more/documents/${id}`) },
-  { name: "media-pdf", as: "member", path: pathWith("Standkarte", ({ fileKey }) => `/news/pdf/${fileKey}?name=Standkarte`) },
+  {
+    name: "media-pdf",
+    as: "member",
+    path: pathWith("Standkarte", ({ fileKey }) => `/news/pdf/${fileKey}?name=Standkarte`),
+  },
   { name: "media-photos", as: "member", path: pathWith("Mühlenweg", ({ fileKey }) => `/news/photos/${fileKey}`) },
 ] satisfies Stop[];

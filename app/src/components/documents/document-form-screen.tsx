@@ -28,17 +28,29 @@ function DocumentForm({ document }: { document?: GroupDocument }): ReactNode {
   const { t } = useTranslation();
   const { back } = useNavigate();
   const existing = foldersOf(useList(documentRoutes.list).data ?? []).flatMap(({ name }) => name || []);
-  const folders = existing.length < USUAL_FOLDERS.length ? [...existing, ...USUAL_FOLDERS.map((usual) => t(`documents.folders.${usual}`))] : existing;
+  const folders =
+    existing.length < USUAL_FOLDERS.length
+      ? [...existing, ...USUAL_FOLDERS.map((usual) => t(`documents.folders.${usual}`))]
+      : existing;
   const spelled = (typed: string): string => existing.find((name) => isSameFolder(name, typed)) ?? typed;
   const suggestedTitle = useRef("");
 
   const form = useAppForm({
     schema,
-    defaultValues: { title: document?.title ?? "", folder: document?.folder ?? "", files: document ? [fileOf(document)] : [] },
+    defaultValues: {
+      title: document?.title ?? "",
+      folder: document?.folder ?? "",
+      files: document ? [fileOf(document)] : [],
+    },
     async onSubmit({ title, folder, files }, draft) {
       const [fileKey = ""] = keysOf(files);
       const names = { title, folder: spelled(folder) };
-      const options = { label: title, draft, attachments: files, success: t(document ? "common.saved" : "documents.uploaded") };
+      const options = {
+        label: title,
+        draft,
+        attachments: files,
+        success: t(document ? "common.saved" : "documents.uploaded"),
+      };
       if (document) {
         const body = fileKey === document.fileKey ? names : { ...names, fileKey };
         await sendOrQueue(documentRoutes.update, { params: { id: document.id }, body }, options);
@@ -58,7 +70,11 @@ function DocumentForm({ document }: { document?: GroupDocument }): ReactNode {
   }
 
   return (
-    <FormScreen form={form} title={t(document ? "documents.edit" : "documents.add")} submitLabel={document ? undefined : t("documents.upload")}>
+    <FormScreen
+      form={form}
+      title={t(document ? "documents.edit" : "documents.add")}
+      submitLabel={document ? undefined : t("documents.upload")}
+    >
       <AttachmentField
         control={control}
         name="files"
@@ -69,7 +85,13 @@ function DocumentForm({ document }: { document?: GroupDocument }): ReactNode {
         onChange={suggestTitle}
       />
       <TextField control={control} name="title" label={t("documents.name")} />
-      <TextField control={control} name="folder" label={t("documents.folder")} hint={t("documents.folderHint")} optional />
+      <TextField
+        control={control}
+        name="folder"
+        label={t("documents.folder")}
+        hint={t("documents.folderHint")}
+        optional
+      />
       <Chips
         label={t("common.pick", { label: t("documents.folder") })}
         options={[...new Set(folders)].map((name) => ({ value: name, label: name }))}

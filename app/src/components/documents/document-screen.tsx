@@ -53,7 +53,11 @@ export function DocumentScreen({ id }: { id: string }): ReactNode {
   const read = useRecord(documentRoutes, id);
   const document = read.data;
   return (
-    <Screen title={document?.title ?? t("documents.one")} fill={Boolean(document)} footer={document && <DocumentActions document={document} />}>
+    <Screen
+      title={document?.title ?? t("documents.one")}
+      fill={Boolean(document)}
+      footer={document && <DocumentActions document={document} />}
+    >
       <Loaded read={read}>{({ fileKey, title }) => <FileView of={fileKey} label={title} />}</Loaded>
     </Screen>
   );

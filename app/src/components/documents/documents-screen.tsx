@@ -45,11 +45,17 @@ export function DocumentsScreen(): ReactNode {
       read={{ ...read, data: rows }}
       typeOf={(row) => ("heading" in row ? "folder" : "document")}
       renderItem={(row) =>
-        "heading" in row ? <FolderHeading {...row.heading} /> : <DocumentCard document={row} onDevice={onDevice.has(row.fileKey)} />
+        "heading" in row ? (
+          <FolderHeading {...row.heading} />
+        ) : (
+          <DocumentCard document={row} onDevice={onDevice.has(row.fileKey)} />
+        )
       }
       header={
         <>
-          {Boolean(read.data?.length) && <SearchInput label={t("documents.search")} value={search} onChange={searchFor} />}
+          {Boolean(read.data?.length) && (
+            <SearchInput label={t("documents.search")} value={search} onChange={searchFor} />
+          )}
           <QueuedItems items={queued} />
         </>
       }
@@ -57,10 +63,16 @@ export function DocumentsScreen(): ReactNode {
         read.data?.length ? (
           <EmptyState icon="file-search-outline" title={t("common.noMatches")} text={t("documents.noMatches")} />
         ) : (
-          <EmptyState icon="folder-outline" title={t("documents.empty.title")} text={t(`documents.empty.${isAdmin ? "admin" : "member"}`)} />
+          <EmptyState
+            icon="folder-outline"
+            title={t("documents.empty.title")}
+            text={t(`documents.empty.${isAdmin ? "admin" : "member"}`)}
+          />
         )
       }
-      footer={isAdmin && <Button icon="upload-outline" label={t("documents.add")} onPress={() => open("NewDocument")} />}
+      footer={
+        isAdmin && <Button icon="upload-outline" label={t("documents.add")} onPress={() => open("NewDocument")} />
+      }
     />
   );
 }

@@ -7,7 +7,7 @@ import { mediaCopy } from "../../services/media-copies";
 import { nameForType, safeFileName } from "../../utils/file-names";
 
 /** Opens the share sheet, or at a desk downloads the file. */
-export function shareContent(content: FileContent, fileName: string, mimeType: string): Promise<void> {
+function shareContent(content: FileContent, fileName: string, mimeType: string): Promise<void> {
   return handOver(content, safeFileName(fileName), mimeType);
 }
 

@@ -16,14 +16,28 @@ test.each([
 });
 
 test("new pictures push out the oldest pictures, and no document", () => {
-  const copy = (savedAt: number, mimeType: string): Copy => ({ key: "k", size: "full", bytes: 90 * MEGABYTE, savedAt, mimeType });
+  const copy = (savedAt: number, mimeType: string): Copy => ({
+    key: "k",
+    size: "full",
+    bytes: 90 * MEGABYTE,
+    savedAt,
+    mimeType,
+  });
   const copies = [copy(3, "image/png"), copy(1, "application/pdf"), copy(2, "image/jpeg"), copy(4, "image/jpeg")];
   expect(surplusCopies(copies.map(nameOfCopy).map(copyNamed))).toEqual([copy(2, "image/jpeg")]);
 });
 
 test("folders sort as in German, ignore case, and are searched with their documents", () => {
-  const documents = ["", "Zuschüsse", "Ämter", "zuschüsse"].map((folder, index) => ({ folder, title: `Blatt ${index}` }));
-  const counts = (search?: string) => foldersOf(documents, search).map(({ name, documents }) => [name, documents.length]);
-  expect(counts()).toEqual([["Ämter", 1], ["Zuschüsse", 2], ["", 1]]);
+  const documents = ["", "Zuschüsse", "Ämter", "zuschüsse"].map((folder, index) => ({
+    folder,
+    title: `Blatt ${index}`,
+  }));
+  const counts = (search?: string) =>
+    foldersOf(documents, search).map(({ name, documents }) => [name, documents.length]);
+  expect(counts()).toEqual([
+    ["Ämter", 1],
+    ["Zuschüsse", 2],
+    ["", 1],
+  ]);
   expect(counts("zuschuesse 1")).toEqual([["Zuschüsse", 1]]);
 });

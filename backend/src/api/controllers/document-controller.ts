@@ -9,7 +9,9 @@ import type { Router } from "../router";
 export function documentController({ handle }: Router, context: Context): void {
   const { db } = context;
   handle(documentRoutes.list, async ({ actor }) => wholeList(await documentRecords.list(db, actor.groupId)));
-  handle(documentRoutes.get, async ({ actor, params }) => found(await documentRecords.find(db, actor.groupId, params.id)));
+  handle(documentRoutes.get, async ({ actor, params }) =>
+    found(await documentRecords.find(db, actor.groupId, params.id)),
+  );
   handle(documentRoutes.create, ({ actor, body }) => createDocument(context, actor, body));
   handle(documentRoutes.update, ({ actor, params, body }) => changeDocument(context, actor, params.id, body));
   handle(documentRoutes.remove, ({ actor, params }) => deleteDocument(context, actor, params.id));
