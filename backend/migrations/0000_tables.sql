@@ -173,6 +173,7 @@ CREATE TABLE "events" (
 	"all_day" boolean NOT NULL,
 	"place" text NOT NULL,
 	"description" text NOT NULL,
+	"replies" jsonb DEFAULT '{"yes":0,"maybe":0,"no":0,"guests":0}'::jsonb NOT NULL,
 	"revision" integer DEFAULT 0 NOT NULL,
 	"updated_at" timestamp (3) with time zone NOT NULL
 );

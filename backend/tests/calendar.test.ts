@@ -77,6 +77,17 @@ describe("replies", () => {
     expect(items).toMatchObject([{ replies, myReply: { answer: "maybe", guests: 4 } }]);
   });
 
+  test("replies that race are all counted, and a deleted account leaves the count", async () => {
+    const { admin, addMember } = await server.foundGroup();
+    const event = await plan(admin);
+    const members = await Promise.all(Array.from({ length: 8 }, () => addMember()));
+    const counts = async () => (await admin.call(eventRoutes.get, { params: { id: event.id } })).replies;
+    await Promise.all(members.map((member) => reply(member, event, { answer: "yes", guests: 2 })));
+    expect(await counts()).toMatchObject({ yes: 8, guests: 16 });
+    await members[0].call(accountRoutes.remove);
+    expect(await counts()).toMatchObject({ yes: 7, guests: 14 });
+  });
+
   test("admins see who answered and who has not, without pending and blocked members", async () => {
     const { admin, addMember } = await server.foundGroup({ displayName: "Heinrich" });
     const [anna, bernd] = [await addMember({ displayName: "Anna" }), await addMember({ displayName: "Bernd" })];

@@ -47,13 +47,15 @@ export function deleteEvent(context: Context, actor: Actor, id: string): Promise
   });
 }
 
-export async function replyToEvent(
+export function replyToEvent(
   { db }: Context,
   actor: Actor,
   id: string,
   { answer, guests }: NewReply,
 ): Promise<GroupEvent> {
-  found(await eventRecords.find(db, actor.groupId, id));
-  await saveReply(db, id, actor.id, { answer, guests: answer === "no" ? 0 : (guests ?? 0) });
-  return found(await findEventFor(db, actor, id));
+  return db.transaction(async (tx) => {
+    found(await eventRecords.lock(tx, actor.groupId, id));
+    await saveReply(tx, id, actor.id, { answer, guests: answer === "no" ? 0 : (guests ?? 0) });
+    return found(await findEventFor(tx, actor, id));
+  });
 }

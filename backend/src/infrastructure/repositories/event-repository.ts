@@ -1,5 +1,5 @@
 import type { GroupEvent, MemberReply, Reply, ReplyAnswer } from "@waidkreis/contracts/schemas/events";
-import { and, eq, sql, type SQL } from "drizzle-orm";
+import { and, eq, inArray, ne, sql, type SQL } from "drizzle-orm";
 import { prepared, type Executor } from "../database";
 import { users } from "../schema/accounts";
 import { eventReplies, events } from "../schema/events";
@@ -13,28 +13,15 @@ type Reading = (db: Executor) => { execute(values: Record<string, string>): Prom
 
 export const eventRecords = groupRecords(events, events.start);
 
-/** A reply counts only while its author is an approved member or admin. */
-const takesPart = sql`${users.status} = 'active' and ${users.role} <> 'advertiser'`;
-const said = (answer: ReplyAnswer): SQL => sql`filter (where ${eventReplies.answer} = ${answer} and ${takesPart})`;
-
 function eventsWithReplies(name: string, condition?: SQL): Reading {
-  const { id, groupId, title, kind, start, end, allDay, place, description } = events;
-  const replies = sql<GroupEvent["replies"]>`json_build_object(
-    'yes', count(*) ${said("yes")},
-    'maybe', count(*) ${said("maybe")},
-    'no', count(*) ${said("no")},
-    'guests', coalesce(sum(${eventReplies.guests}) ${said("yes")}, 0))`;
-  const myReply = sql<Reply | null>`json_agg(
-    json_build_object('answer', ${eventReplies.answer}, 'guests', ${eventReplies.guests})
-  ) filter (where ${eventReplies.userId} = ${sql.placeholder("viewerId")}) -> 0`;
+  const { id, groupId, title, kind, start, end, allDay, place, description, replies } = events;
+  const myReply = { answer: eventReplies.answer, guests: eventReplies.guests };
   return prepared((db) =>
     db
       .select({ id, groupId, title, kind, start, end, allDay, place, description, replies, myReply })
       .from(events)
-      .leftJoin(eventReplies, eq(eventReplies.eventId, id))
-      .leftJoin(users, and(eq(users.id, eventReplies.userId), eq(users.groupId, groupId)))
+      .leftJoin(eventReplies, and(eq(eventReplies.eventId, id), eq(eventReplies.userId, sql.placeholder("viewerId"))))
       .where(and(eq(groupId, sql.placeholder("groupId")), condition))
-      .groupBy(id)
       .orderBy(start, id)
       .prepare(name),
   );
@@ -56,7 +43,7 @@ const repliesOfMembers = prepared((db) =>
       eventReplies,
       and(eq(eventReplies.userId, users.id), eq(eventReplies.eventId, sql.placeholder("eventId"))),
     )
-    .where(and(eq(users.groupId, sql.placeholder("groupId")), takesPart))
+    .where(and(eq(users.groupId, sql.placeholder("groupId")), eq(users.status, "active"), ne(users.role, "advertiser")))
     .orderBy(users.displayName, users.id)
     .prepare("replies_of_members"),
 );
@@ -74,13 +61,39 @@ export function listMemberReplies(db: Executor, groupId: string, eventId: string
   return repliesOfMembers(db).execute({ groupId, eventId });
 }
 
-export async function saveReply(db: Executor, eventId: string, userId: string, reply: Reply): Promise<void> {
-  await db
+/** The caller has locked these events in an earlier statement, so this one sees every reply. */
+async function recountReplies(tx: Executor, eventIds: string[]): Promise<void> {
+  const said = (answer: ReplyAnswer): SQL => sql`filter (where ${eventReplies.answer} = ${answer})`;
+  const replies = sql`(select jsonb_build_object(
+    'yes', count(*) ${said("yes")},
+    'maybe', count(*) ${said("maybe")},
+    'no', count(*) ${said("no")},
+    'guests', coalesce(sum(${eventReplies.guests}) ${said("yes")}, 0)
+  ) from ${eventReplies} where ${eventReplies.eventId} = ${events.id})`;
+  await tx.update(events).set({ replies }).where(inArray(events.id, eventIds));
+}
+
+/** Lock the event first. */
+export async function saveReply(tx: Executor, eventId: string, userId: string, reply: Reply): Promise<void> {
+  await tx
     .insert(eventReplies)
     .values({ eventId, userId, ...reply })
     .onConflictDoUpdate({ target: [eventReplies.eventId, eventReplies.userId], set: reply });
+  await recountReplies(tx, [eventId]);
 }
 
+/** For someone who stops being a member. The foreign key alone would leave them in the counts. */
 export async function removeRepliesOfUser(tx: Executor, userId: string): Promise<void> {
-  await tx.delete(eventReplies).where(eq(eventReplies.userId, userId));
+  const theirs = eq(eventReplies.userId, userId);
+  const answered = await tx
+    .select({ id: events.id })
+    .from(events)
+    .where(inArray(events.id, tx.select({ id: eventReplies.eventId }).from(eventReplies).where(theirs)))
+    .orderBy(events.id)
+    .for("no key update");
+  await tx.delete(eventReplies).where(theirs);
+  await recountReplies(
+    tx,
+    answered.map(({ id }) => id),
+  );
 }

@@ -1,5 +1,5 @@
-import type { ReplyAnswer } from "@waidkreis/contracts/schemas/events";
-import { boolean, index, integer, pgTable, primaryKey, text, uuid } from "drizzle-orm/pg-core";
+import type { GroupEvent, ReplyAnswer } from "@waidkreis/contracts/schemas/events";
+import { boolean, index, integer, jsonb, pgTable, primaryKey, text, uuid } from "drizzle-orm/pg-core";
 import { withGroup, withUser } from "./accounts";
 import { instant, withId } from "./columns";
 
@@ -15,6 +15,8 @@ export const events = pgTable(
     allDay: boolean().notNull(),
     place: text().notNull(),
     description: text().notNull(),
+    /** Recounted with every reply, so that listing events reads none but the viewer's. */
+    replies: jsonb().$type<GroupEvent["replies"]>().notNull().default({ yes: 0, maybe: 0, no: 0, guests: 0 }),
     /** Counts the changes. With `updatedAt` it tells a calendar program which copy is newer. */
     revision: integer().notNull().default(0),
     updatedAt: instant().notNull(),
