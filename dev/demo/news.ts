@@ -1,5 +1,7 @@
+import { withdrawNotices } from "@waidkreis/backend/src/core/services/notice-service";
 import { deletePushCountsBefore } from "@waidkreis/backend/src/infrastructure/repositories/push-repository";
 import { accountRoutes } from "@waidkreis/contracts/routes/account";
+import { documentRoutes } from "@waidkreis/contracts/routes/documents";
 import { newsRoutes } from "@waidkreis/contracts/routes/news";
 import { noticeRoutes } from "@waidkreis/contracts/routes/notices";
 import type { InputOf } from "@waidkreis/contracts/routes/route";
@@ -118,14 +120,13 @@ async function publish({ admin, member, at, asOf }: Demo, { daysAgo, files = [],
 }
 
 export async function seedNews(demo: Demo): Promise<void> {
+  const { db } = demo.server.context;
   for (const post of posts()) await publish(demo, post);
-  for (const reader of demo.members) {
-    const { items } = await reader.call(noticeRoutes.list);
-    const ids = items.filter(({ kind }) => kind === "document" || kind === "approved").map(({ id }) => id);
-    await reader.call(noticeRoutes.markRead, { body: { ids } });
-  }
+  // The approvals and uploads are meant to be long past.
+  const { items: documents } = await demo.admin.call(documentRoutes.list);
+  await withdrawNotices(db, [demo.group.id, ...documents.map(({ id }) => id)]);
   // Whoever tries the demo has today's three pushes left.
-  await deletePushCountsBefore(demo.server.context.db, demo.day(1));
+  await deletePushCountsBefore(db, demo.day(1));
   // The other members are still to be asked.
   await demo.member.call(accountRoutes.update, { body: { mailAlerts: true } });
 }

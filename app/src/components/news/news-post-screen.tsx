@@ -13,6 +13,7 @@ import { ActionStrip } from "../common/action-strip";
 import { AppText } from "../common/app-text";
 import { Avatar } from "../common/avatar";
 import { Card } from "../common/card";
+import { IconButton } from "../common/icon-button";
 import { Column, Row } from "../common/layout";
 import { LinkedText } from "../common/linked-text";
 import { Loaded } from "../common/loaded";
@@ -42,25 +43,23 @@ function Article({ post }: { post: NewsPost }): ReactNode {
   );
 }
 
-function Actions({ post }: { post: NewsPost }): ReactNode {
+function AdminActions({ post }: { post: NewsPost }): ReactNode {
   const { t } = useTranslation();
   const { open, back } = useNavigate();
-  const isAdmin = useMay("admin");
   return (
     <ActionStrip
       actions={[
-        { icon: "share-variant-outline", label: t("common.share"), onPress: () => shareNews(post) },
-        isAdmin && {
+        {
           icon: "pencil-outline",
           label: t("common.edit"),
           onPress: () => open("WriteNews", { id: post.id }),
         },
-        isAdmin && {
+        {
           icon: post.pinned ? "pin-off-outline" : "pin-outline",
           label: t(post.pinned ? "news.unpin" : "news.pin"),
           onPress: () => togglePin(post),
         },
-        isAdmin && {
+        {
           icon: "delete-outline",
           label: t("common.delete"),
           danger: true,
@@ -73,10 +72,15 @@ function Actions({ post }: { post: NewsPost }): ReactNode {
 
 export function NewsPostScreen({ id }: { id: string }): ReactNode {
   const { t } = useTranslation();
+  const isAdmin = useMay("admin");
   const read = useRecord(newsRoutes, id);
   const queued = useQueued(newsRoutes.update, newsRoutes.remove).filter((item) => subjectOf(item) === id);
+  const { data } = read;
+  const share = data && (
+    <IconButton icon="share-variant-outline" label={t("common.share")} onPress={() => shareNews(data)} />
+  );
   return (
-    <Screen title={t("news.post")}>
+    <Screen title={t("news.post")} actions={share}>
       <QueuedItems items={queued} />
       <Loaded read={read}>
         {(post) => (
@@ -84,7 +88,7 @@ export function NewsPostScreen({ id }: { id: string }): ReactNode {
             <Gallery attachments={post.attachments.filter(({ kind }) => kind !== "pdf")} />
             <Article post={post} />
             <Gallery attachments={post.attachments.filter(({ kind }) => kind === "pdf")} />
-            <Actions post={post} />
+            {isAdmin && <AdminActions post={post} />}
           </>
         )}
       </Loaded>
