@@ -82,8 +82,8 @@ describe("territories", () => {
   test("of another group are not there", async () => {
     const party = await huntingParty(server);
     const { id: territoryId } = await draw(await server.foundGroup(), "Fremd");
-    expect(await party.tryReport({ territoryId })).toBe("404 notFound");
-    expect(await party.tryOn(harvestRoutes.update, await party.report(), { territoryId })).toBe("404 notFound");
+    expect(await party.tryReport({ territoryId })).toBe("404 territoryUnknown");
+    expect(await party.tryOn(harvestRoutes.update, await party.report(), { territoryId })).toBe("404 territoryUnknown");
     await expect(party.csv(listCsv, { territoryId })).rejects.toThrow("404");
   });
 });

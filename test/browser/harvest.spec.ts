@@ -55,10 +55,10 @@ test("a shot refused in the form is passed on whole, and an admin raises the tar
   await submit(page);
   await expect(page.getByRole("alert")).toContainText("10 von 10");
   await button(page, "An die Admins weitergeben").click();
-  await expect(shown(page, "Wartet auf Entscheidung")).toBeVisible();
+  await expect(shown(page, "Entscheidung offen")).toBeVisible();
 
   const desk = await visit(admin, "/more/harvest/overview");
-  await button(desk, /Wartet auf Entscheidung/).click();
+  await button(desk, /Entscheidung offen/).click();
   await button(desk, "Soll auf 11 erhöhen und buchen").click();
   await expect.poll(membersReports).toMatchObject([{ status: "booked", weightKg: 12.5 }]);
   await button(desk, "Zurück").click();

@@ -86,5 +86,6 @@ export const harvestRefusals = {
   targetExceeded: [409, "This would exceed the target: {shot} of {target} are shot, {free} free."],
   correctionTooLate: [403, `After ${HARVEST_LIMITS.correctionHours} hours only an admin can change a report.`],
   harvestReportClosed: [409, "This report has been voided or dismissed."],
+  territoryUnknown: [404, "The group has no such territory."],
   shotDecided: [409, "This shot no longer waits for a decision."],
 } as const satisfies Refusals;

@@ -1,6 +1,7 @@
 import { harvestRoutes } from "@waidkreis/contracts/routes/harvest";
 import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
+import { Keyboard } from "react-native";
 import { useTerritoryOptions } from "../../hooks/harvest/use-territory-options";
 import { shareServed } from "../../hooks/media/share-file";
 import { AppText } from "../common/app-text";
@@ -18,9 +19,16 @@ interface Props {
 export function ExportButton(props: Props): ReactNode {
   const { t } = useTranslation();
   const [open, setOpen] = useState(false);
+
+  function begin(): void {
+    // Leaving its box saves a target that was just typed, so that the export holds it.
+    Keyboard.dismiss();
+    setOpen(true);
+  }
+
   return (
     <>
-      <Button icon="export-variant" label={t("harvest.export.action")} onPress={() => setOpen(true)} />
+      <Button icon="export-variant" label={t("harvest.export.action")} onPress={begin} />
       {open && <ExportDialog {...props} onClose={() => setOpen(false)} />}
     </>
   );

@@ -29,7 +29,7 @@ export function FreeGameScreen(): ReactNode {
       <Loaded read={lights}>
         {(lines) => (
           <>
-            <AppText color="muted">{dotted(t("harvest.seasonNamed", { season }), lights.provenance)}</AppText>
+            <AppText variant="small">{dotted(t("harvest.seasonNamed", { season }), lights.provenance)}</AppText>
             <PlannedClasses lines={lines.filter(({ target }) => target !== null)} />
           </>
         )}

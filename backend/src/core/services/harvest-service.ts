@@ -38,7 +38,9 @@ function settle(facts: HarvestFacts, calendar: HuntingCalendar, now: Date): Sett
 }
 
 async function nameOfTerritory(tx: Executor, { groupId }: Actor, id: string | null): Promise<string | null> {
-  return id && found(await findTerritoryName(tx, groupId, id));
+  const name = id && (await findTerritoryName(tx, groupId, id));
+  if (name === undefined) throw new Refusal("territoryUnknown");
+  return name;
 }
 
 function tellOfShot(

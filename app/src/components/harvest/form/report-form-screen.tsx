@@ -8,7 +8,6 @@ import {
 } from "@waidkreis/contracts/schemas/harvest";
 import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { isRefusal } from "../../../api/api-error";
 import { useRecord } from "../../../hooks/data/use-read";
 import { useReportForm } from "../../../hooks/harvest/use-report-form";
 import { useTerritories } from "../../../hooks/map/use-territories";
@@ -52,7 +51,6 @@ function ReportEditor({ stored, wish }: { stored: HarvestReport | undefined; wis
   const report = useReportForm(start, stored);
   const { form, values, lights, blocked } = report;
   const { control } = form;
-  const territoryGone = values.territoryId !== null && !territories.some(({ id }) => id === values.territoryId);
 
   function dropUnknownClass(category: HarvestCategory): void {
     if (category === "shot" && values.ageClass === UNKNOWN_CLASS)
@@ -65,9 +63,6 @@ function ReportEditor({ stored, wish }: { stored: HarvestReport | undefined; wis
       form={form}
       submitLabel={stored ? undefined : t("harvest.form.submit")}
       submitDisabled={blocked}
-      wordFailure={(failure) =>
-        territoryGone && isRefusal(failure, "notFound") ? t("harvest.form.territoryGone") : undefined
-      }
       footer={
         report.mayPassOn && <Button look="secondary" label={t("harvest.passOn.action")} onPress={report.passOn} />
       }
