@@ -2,7 +2,7 @@ import { harvestRoutes } from "@waidkreis/contracts/routes/harvest";
 import { seasonOf } from "@waidkreis/contracts/rules/season";
 import { button } from "./fixtures";
 
-export const YEARLING = { species: "roeDeer", ageClass: "yearling" };
+const YEARLING = { species: "roeDeer", ageClass: "yearling" };
 
 /** A new group whose admin has shot that many of this season's ten roe yearlings. */
 export async function groupWithYearlings(server, shot) {
