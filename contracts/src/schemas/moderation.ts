@@ -5,7 +5,7 @@ import { bodyText, id, instant } from "./common";
 import { member } from "./members";
 import { orEmpty } from "./or-empty";
 
-export const complaintReason = z.enum(["firearms", "offensive", "spam", "privacy", "other"]);
+export const complaintReason = z.enum(["firearms", "offensive", "spam", "privacy", "other"], "chooseReason");
 export const complaintFields = z.object({ reason: complaintReason, note: orEmpty(bodyText) });
 
 export const newComplaint = complaintFields
@@ -42,7 +42,6 @@ export const waiting = z.object({
   shots: z.int(),
 });
 
-export type ComplaintFields = z.infer<typeof complaintFields>;
 export type NewComplaint = z.infer<typeof newComplaint>;
 export type Complaint = z.infer<typeof complaint>;
 export type Hidden = z.infer<typeof hidden>;

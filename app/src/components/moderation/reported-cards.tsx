@@ -61,7 +61,7 @@ export function ReportedPostCard({ post, complaints }: Waiting["reportedPosts"][
       id={post.id}
       label={usePostHeadline()(post)}
       complaints={complaints}
-      removal={<Button grow look="danger" icon="trash-can-outline" label={removeLabel} onPress={remove} />}
+      removal={<Button grow look="danger" label={removeLabel} onPress={remove} />}
     >
       <PostCard post={post} />
     </ReportedCard>

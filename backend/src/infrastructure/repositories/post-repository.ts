@@ -10,7 +10,7 @@ import { PAGE_FETCH, readCursor } from "./paging";
 
 /** It names the author of an anonymous post too, so it leaves the server only through `postResponse`. */
 export type AuthoredPost = PostRow & { authorName: string };
-export type Viewer = Pick<Actor, "id" | "groupId" | "role">;
+type Viewer = Pick<Actor, "id" | "groupId" | "role">;
 
 type Search = (db: Executor, viewer: Viewer, values?: object) => Promise<AuthoredPost[]>;
 

@@ -41,19 +41,12 @@ export function TextAndPhotos({
   );
 }
 
-export function SpeciesField({ form, among, grow }: Props & { among: Species[]; grow?: boolean }): ReactNode {
+export function SpeciesField({ form, among }: Props & { among: Species[] }): ReactNode {
   const { t } = useTranslation();
   const named = useSpeciesOptions(among);
   const options: Option<Species | null>[] = [{ value: null, label: t("board.fields.noSpecies") }, ...named];
   return (
-    <ChoiceField
-      control={form.control}
-      name="species"
-      label={t("board.fields.species")}
-      options={options}
-      select
-      grow={grow}
-    />
+    <ChoiceField control={form.control} name="species" label={t("board.fields.species")} options={options} select />
   );
 }
 

@@ -26,10 +26,8 @@ function SightingFields({ form }: KindFieldsProps): ReactNode {
 
   return (
     <>
-      <Row wrap align="flex-start">
-        <SpeciesField form={form} among={ALL_SPECIES} grow />
-        <NumberField control={control} name="count" label={t("board.fields.count")} whole grow />
-      </Row>
+      <SpeciesField form={form} among={ALL_SPECIES} />
+      <NumberField control={control} name="count" label={t("board.fields.count")} whole />
       <Row wrap align="flex-start">
         <DayField control={control} name="day" label={t("board.fields.day")} grow />
         <ClockField control={control} name="clock" label={t("board.fields.clock")} grow />
