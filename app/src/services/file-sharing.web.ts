@@ -16,6 +16,7 @@ export async function handOver(content: FileContent, name: string, type: string)
   const part = typeof content === "object" && "uri" in content ? await (await fetch(content.uri)).blob() : content;
   const file = new File([part], name, { type });
   const shared = { files: [file] };
-  if (!hasShareSheet() || !navigator.canShare(shared)) return save(file);
+  // Calendar apps open a download, but are not in the sheet.
+  if (type.startsWith("text/calendar") || !hasShareSheet() || !navigator.canShare(shared)) return save(file);
   await navigator.share(shared).catch((error: Error) => error.name === "AbortError" || save(file));
 }

@@ -12,6 +12,8 @@ const SLASH_BETWEEN_NUMBERS = /((?:\d[ ()./-]*){9})\/ *(?=\(?[+0](?:[ ()./-]*\d)
 const NUMBER = /\(?\+?[ (]*\d[\d ()/.\u2010-\u2015\u2212-]*\d/g;
 // The zero that is dialled only at home: in brackets after any country code, or bare after those of DE, AT and CH.
 const TRUNK_ZERO = /^(\(?(?:\+|00) ?(?:\d{1,3}(?=\)?[ -]*\(0\))|4[139]))[ ()/.-]*0/;
+// Among words, a few digits are a room or an extension, unless they are an emergency number.
+const WHOLE_NUMBER = /\d{5}|^11\d$/;
 
 /** The numbers in a phone field, which may hold words and more than one: "0171 / 123 45-67 oder 05841 2210". */
 export function phoneNumbersIn(typed: string): PhoneNumber[] {
@@ -22,5 +24,5 @@ export function phoneNumbersIn(typed: string): PhoneNumber[] {
   return (parted.match(NUMBER) ?? [])
     .map((match) => match.trim())
     .map((label) => ({ label, digits: label.replace(TRUNK_ZERO, "$1").replace(/[^\d+]/g, "") }))
-    .filter(({ digits }) => digits.length >= 3);
+    .filter(({ label, digits }) => (label === parted.trim() ? digits.length >= 3 : WHOLE_NUMBER.test(digits)));
 }
