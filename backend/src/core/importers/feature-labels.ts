@@ -7,7 +7,7 @@ import { tidy, tidyLines } from "./file-text";
 
 type Properties = Record<string, unknown>;
 
-const NAME_KEYS = ["name", "title", "titel", "bezeichnung", "label", "reviername", "ref", "nummer", "nr"];
+const NAME_KEYS = ["name", "title", "titel", "bezeichnung", "label", "reviername", "nummer", "nr"];
 const DESCRIPTION_KEYS = ["description", "desc", "beschreibung", "bemerkung", "cmt", "note"];
 const TYPE_KEYS = ["type", "typ", "art", "kategorie", "amenity"];
 
