@@ -135,4 +135,5 @@ export function SketchSheet({ camera, size, origin, areas, faults }: Props): Rea
   );
 }
 
-const styles = StyleSheet.create({ sheet: { position: "absolute", pointerEvents: "none" } });
+// If only the pins took touches, a browser would work out their joint outline anew in every frame of a pan.
+const styles = StyleSheet.create({ sheet: { position: "absolute", pointerEvents: "box-only" } });
