@@ -3,23 +3,23 @@ import { useIsFocused } from "@react-navigation/native";
 import type { ReactNode } from "react";
 import { Platform, View } from "react-native";
 import { useDesk } from "../hooks/common/use-desk";
-import { ScreenStack } from "./screen-stack";
+import { ScreenStack, type StackScreens } from "./screen-stack";
 import { TabBar } from "./tab-bar";
-import { TAB_ROOTS, type TabRoot } from "./tabs";
+import type { TabStack } from "./user-stacks";
 
 const Tabs = createBottomTabNavigator();
 
-function Tab({ root }: { root: TabRoot }): ReactNode {
+function Tab({ stack }: { stack: StackScreens }): ReactNode {
   // In a browser a tab that merely lies behind another could still be reached with the keyboard.
   const hidden = !useIsFocused() && Platform.OS === "web";
   return (
     <View style={{ flex: 1, display: hidden ? "none" : "flex" }}>
-      <ScreenStack root={root} />
+      <ScreenStack screens={stack} />
     </View>
   );
 }
 
-export function HomeTabs(): ReactNode {
+export function HomeTabs({ tabs }: { tabs: TabStack[] }): ReactNode {
   const desk = useDesk();
   return (
     <Tabs.Navigator
@@ -27,9 +27,9 @@ export function HomeTabs(): ReactNode {
       tabBar={(props) => <TabBar {...props} />}
       screenOptions={{ headerShown: false, tabBarPosition: desk ? "left" : "bottom" }}
     >
-      {TAB_ROOTS.map((root) => (
-        <Tabs.Screen key={root} name={`${root}Tab`}>
-          {() => <Tab root={root} />}
+      {tabs.map(({ name, stack }) => (
+        <Tabs.Screen key={name} name={name}>
+          {() => <Tab stack={stack} />}
         </Tabs.Screen>
       ))}
     </Tabs.Navigator>

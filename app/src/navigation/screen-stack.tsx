@@ -1,41 +1,46 @@
-import { useRoute } from "@react-navigation/native";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
-import { use, type ComponentType, type ReactNode } from "react";
-import { AwaitingApprovalScreen } from "../components/auth/awaiting-approval-screen";
+import type { ComponentType, ReactNode } from "react";
 import { ScreenBoundary } from "../components/common/screen-boundary";
-import { UserContext } from "../hooks/session/use-user";
-import { mayOpen, stackedScreensFor } from "./areas";
-import { screens, type ScreenName } from "./screens";
+import type { ScreenEntry } from "./screen-entry";
 
-const Stack = createNativeStackNavigator();
+/** A stack's screens by route name. The first entry is the initial route. */
+export type StackScreens = Record<string, ScreenEntry<never>>;
 
-function Routed(): ReactNode {
-  const { name, params } = useRoute();
-  const user = use(UserContext);
-  // Only a tab's first screen is there for someone who may not open it.
-  const Component = mayOpen(name as ScreenName, user)
-    ? (screens[name as ScreenName].Component as ComponentType)
-    : AwaitingApprovalScreen;
-  return (
-    <ScreenBoundary>
-      <Component {...params} />
-    </ScreenBoundary>
-  );
+type RouteParams = { id?: string; outboxId?: string } | undefined;
+
+const Stack = createNativeStackNavigator<Record<string, RouteParams>>();
+
+export function createStackLinking(screens: StackScreens): {
+  initialRouteName?: string;
+  screens: Record<string, string>;
+} {
+  return {
+    initialRouteName: Object.keys(screens)[0],
+    screens: Object.fromEntries(Object.entries(screens).map(([name, { path }]) => [name, path])),
+  };
 }
 
-// Another record opens as another screen, while a double tap opens one.
-function identityOf({ params }: { params?: { id?: string; outboxId?: string } }): string | undefined {
+/** Navigating to a different record id pushes a route. A double tap repeats the id and pushes only one. */
+function getRouteId({ params }: { params: RouteParams }): string | undefined {
   return params?.outboxId ?? params?.id;
 }
 
-export function ScreenStack({ root }: { root: ScreenName }): ReactNode {
-  const user = use(UserContext);
+export function ScreenStack({ screens }: { screens: StackScreens }): ReactNode {
   return (
-    <Stack.Navigator initialRouteName={root} screenOptions={{ headerShown: false }}>
-      <Stack.Screen name={root} component={Routed} />
-      {stackedScreensFor(user).map((name) => (
-        <Stack.Screen key={name} name={name} component={Routed} getId={identityOf} />
-      ))}
+    <Stack.Navigator screenOptions={{ headerShown: false }}>
+      {Object.entries(screens).map(([name, entry], index) => {
+        const Component = entry.Component as ComponentType<object>;
+        const isInitialRoute = index === 0;
+        return (
+          <Stack.Screen key={name} name={name} getId={isInitialRoute ? undefined : getRouteId}>
+            {({ route }) => (
+              <ScreenBoundary>
+                <Component {...route.params} />
+              </ScreenBoundary>
+            )}
+          </Stack.Screen>
+        );
+      })}
     </Stack.Navigator>
   );
 }

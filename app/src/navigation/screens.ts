@@ -12,9 +12,11 @@ import { mediaScreens } from "./features/media";
 import { moderationPreload, moderationScreens } from "./features/moderation";
 import { newsPreload, newsScreens } from "./features/news";
 import { noticePreload, noticeScreens } from "./features/notices";
+import { publicScreens } from "./features/public";
 import { reservationPreload, reservationScreens } from "./features/reservations";
 
 export const screens = {
+  ...publicScreens,
   ...accountScreens,
   ...advertScreens,
   ...boardScreens,

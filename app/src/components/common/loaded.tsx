@@ -4,7 +4,7 @@ import { ActivityIndicator, StyleSheet, View } from "react-native";
 import { isRefusal } from "../../api/api-error";
 import { RADIUS } from "../../constants/theme";
 import { useColors } from "../../hooks/common/use-colors";
-import type { Read } from "../../hooks/data/use-read";
+import type { AsyncValue } from "../../hooks/common/use-async-value";
 import { describeError } from "../../i18n/describe";
 import { Button } from "./button";
 import { Card } from "./card";
@@ -28,7 +28,7 @@ export function Skeleton(): ReactNode {
 }
 
 interface Props<Data> {
-  read: Pick<Read<Data>, "data" | "error" | "refetch">;
+  read: AsyncValue<Data>;
   children(data: Data): ReactNode;
 }
 

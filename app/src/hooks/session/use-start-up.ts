@@ -1,14 +1,19 @@
-import { useEffect, useState } from "react";
+import { useEffect } from "react";
 import { takeLink } from "../../atoms/link-atoms";
 import { restoreSession } from "../../atoms/session-atoms";
 import { storedAtomsLoaded } from "../../atoms/stored-atom";
 import { onIncomingLink } from "../../services/incoming-links";
 import { onChangeElsewhere } from "../../services/other-tabs";
+import { useAsyncValue, type AsyncValue } from "../common/use-async-value";
+
+async function restoreStoredState(): Promise<true> {
+  await storedAtomsLoaded();
+  await restoreSession();
+  return true;
+}
 
 /** Reads preferences, session and cache from the device. It waits for no request. */
-export function useStartUp(): { state: "loading" | "ready" | "failed"; retry(): void } {
-  const [state, setState] = useState<"loading" | "ready" | "failed">("loading");
-
+export function useStartUp(): AsyncValue<true> {
   useEffect(() => {
     const links = storedAtomsLoaded().then(() => onIncomingLink(takeLink));
     const stopFollowingTabs = onChangeElsewhere("session-token", () => void restoreSession());
@@ -18,15 +23,5 @@ export function useStartUp(): { state: "loading" | "ready" | "failed"; retry(): 
     };
   }, []);
 
-  useEffect(() => {
-    if (state !== "loading") return;
-    storedAtomsLoaded()
-      .then(restoreSession)
-      .then(
-        () => setState("ready"),
-        () => setState("failed"),
-      );
-  }, [state]);
-
-  return { state, retry: () => setState("loading") };
+  return useAsyncValue(restoreStoredState);
 }

@@ -1,7 +1,6 @@
 import { BusinessSignUpScreen } from "../../components/auth/business-sign-up-screen";
 import { FindGroupScreen } from "../../components/auth/find-group-screen";
 import { FoundGroupScreen } from "../../components/auth/found-group-screen";
-import { SignInScreen } from "../../components/auth/sign-in-screen";
 import { WelcomeScreen } from "../../components/auth/welcome-screen";
 import { MoreScreen } from "../../components/home/more-screen";
 import { InviteScreen } from "../../components/members/invite-screen";
@@ -10,14 +9,11 @@ import { MembersScreen } from "../../components/members/members-screen";
 import { OutboxScreen } from "../../components/outbox/outbox-screen";
 import { DeleteAccountScreen } from "../../components/settings/delete-account-screen";
 import { GroupSettingsScreen } from "../../components/settings/group-settings-screen";
-import { LegalScreen } from "../../components/settings/legal-screen";
 import { RenameScreen } from "../../components/settings/rename-screen";
 import { SettingsScreen } from "../../components/settings/settings-screen";
 import { screen } from "../screen-entry";
 
 export const accountScreens = {
-  SignIn: screen("sign-in", SignInScreen, "public"),
-  Legal: screen("legal/:page", LegalScreen, "public"),
   Welcome: screen("join", WelcomeScreen, "newcomer"),
   FindGroup: screen("find-group", FindGroupScreen, "newcomer"),
   FoundGroup: screen("found-group", FoundGroupScreen, "newcomer"),

@@ -1,0 +1,41 @@
+import {
+  DarkTheme,
+  DefaultTheme,
+  NavigationContainer,
+  type LinkingOptions,
+  type ParamListBase,
+} from "@react-navigation/native";
+import { useAtomValue } from "jotai";
+import { useMemo, type ReactNode } from "react";
+import { Portal, useTheme } from "react-native-paper";
+import { servicesAtom } from "../atoms/services-atoms";
+import { QuestionDialog } from "../components/common/question-dialog";
+import { APP_LINK_PREFIX } from "../constants/links";
+import { useColors } from "../hooks/common/use-colors";
+
+/** Maps each route to its URL. */
+export type LinkingConfig = LinkingOptions<ParamListBase>["config"];
+
+interface Props {
+  linkingConfig: LinkingConfig;
+  children: ReactNode;
+}
+
+export function NavigationRoot({ linkingConfig, children }: Props): ReactNode {
+  const { serverUrl } = useAtomValue(servicesAtom);
+  const base = useTheme().dark ? DarkTheme : DefaultTheme;
+  const { page } = useColors();
+  const theme = useMemo(() => ({ ...base, colors: { ...base.colors, background: page } }), [base, page]);
+  const linking = useMemo(
+    () => ({ prefixes: [APP_LINK_PREFIX, serverUrl], config: linkingConfig }),
+    [linkingConfig, serverUrl],
+  );
+  return (
+    <NavigationContainer theme={theme} linking={linking} documentTitle={{ enabled: false }}>
+      <Portal.Host>
+        {children}
+        <QuestionDialog />
+      </Portal.Host>
+    </NavigationContainer>
+  );
+}

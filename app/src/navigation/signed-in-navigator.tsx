@@ -1,0 +1,68 @@
+import type { User } from "@waidkreis/contracts/schemas/account";
+import { useState, type ReactNode } from "react";
+import { StyleSheet } from "react-native";
+import { SafeAreaView, type Edge } from "react-native-safe-area-context";
+import { HomeBarContext } from "../components/common/screen";
+import { HomeBar } from "../components/home/home-bar";
+import { OfflineBar } from "../components/home/offline-bar";
+import { NoticeLayer } from "../components/notices/notice-layer";
+import { useOutboxSending } from "../hooks/outbox/use-outbox-sending";
+import { useSessionUpkeep } from "../hooks/session/use-session-upkeep";
+import { UserContext } from "../hooks/session/use-user";
+import { HomeTabs } from "./home-tabs";
+import { NavigationRoot, type LinkingConfig } from "./navigation-root";
+import { createStackLinking, ScreenStack } from "./screen-stack";
+import { preloads } from "./screens";
+import { createStack, createTabStacks, getSingleStackRoot } from "./user-stacks";
+
+interface Layout {
+  navigator: ReactNode;
+  linkingConfig: LinkingConfig;
+  safeAreaEdges: Edge[];
+}
+
+const HOME_BAR = <HomeBar />;
+
+function createLayout(user: User): Layout {
+  const singleStackRoot = getSingleStackRoot(user);
+  if (singleStackRoot) {
+    const stack = createStack(user, singleStackRoot);
+    return {
+      navigator: <ScreenStack screens={stack} />,
+      linkingConfig: createStackLinking(stack),
+      safeAreaEdges: ["top", "left", "right", "bottom"],
+    };
+  }
+  const tabs = createTabStacks(user);
+  const tabLinks = tabs.map(({ name, path, stack }) => [name, { path, ...createStackLinking(stack) }]);
+  return {
+    navigator: <HomeTabs tabs={tabs} />,
+    linkingConfig: { screens: Object.fromEntries(tabLinks) },
+    // The tab bar applies the bottom inset itself.
+    safeAreaEdges: ["top", "left", "right"],
+  };
+}
+
+function SessionServices(): ReactNode {
+  useSessionUpkeep(preloads);
+  useOutboxSending();
+  return <NoticeLayer />;
+}
+
+/** The layout is computed once per mount. The parent remounts this when the user's group, role or status changes. */
+export function SignedInNavigator({ user }: { user: User }): ReactNode {
+  const [{ navigator, linkingConfig, safeAreaEdges }] = useState(() => createLayout(user));
+  return (
+    <UserContext value={user}>
+      <NavigationRoot linkingConfig={linkingConfig}>
+        <SafeAreaView edges={safeAreaEdges} style={styles.fill}>
+          <OfflineBar />
+          <HomeBarContext value={HOME_BAR}>{navigator}</HomeBarContext>
+        </SafeAreaView>
+        <SessionServices />
+      </NavigationRoot>
+    </UserContext>
+  );
+}
+
+const styles = StyleSheet.create({ fill: { flex: 1 } });
