@@ -43,6 +43,20 @@ describe("the exported lists", () => {
     ]);
   });
 
+  test.each([
+    ["004711", "'004711"],
+    ["12/26", "'12/26"],
+    ["3-17", "'3-17"],
+    ["12E3", "'12E3"],
+    ["276000312345678", "'276000312345678"],
+    ["4711", "4711"],
+    ["UE-004711", "UE-004711"],
+  ])("write the tag number %s as %s, which Excel does not convert", async (tagNumber, expected) => {
+    const party = await huntingParty(server);
+    await party.report({ tagNumber });
+    expect(await party.csv(listCsv)).toMatchObject([{ Wildmarke: expected }]);
+  });
+
   test("speak the admin's language", async () => {
     const party = await huntingParty(server, 10);
     await party.admin.call(accountRoutes.update, { body: { language: "en" } });

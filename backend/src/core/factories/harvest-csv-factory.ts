@@ -9,6 +9,15 @@ import { HARVEST_WORDS, printedDate, printedNumber, printedShooter } from "./har
 
 type Column<Row> = [heading: string, cell: (row: Row, index: number) => string | number | null];
 
+// Excel converts such text: "0123" to 123, "12/26" to a date, and "12E3" or twelve digits to scientific notation.
+const NUMBER_OR_DATE = /^\d[\d\s.,:/-]*(e[+-]?\d+)?$/i;
+const SHORT_INTEGER = /^[1-9]\d{0,10}$/;
+
+/** Prefixes an apostrophe to typed text that Excel would otherwise change. */
+function escapeNumericText(text: string | null): string | null {
+  return text && NUMBER_OR_DATE.test(text) && !SHORT_INTEGER.test(text) ? `'${text}` : text;
+}
+
 /** As German Excel opens it with a double click. No cell runs as a formula. */
 function csvOf<Row>(rows: Row[], language: Language, columns: Column<Row>[]): string {
   const cells = rows.map((row, index) => columns.map(([, cell]) => cell(row, index)));
@@ -52,12 +61,12 @@ export function listCsv(list: HarvestList): string {
     [words.category, (report) => words[report.category]],
     [words.cause, (report) => (report.roadKill ? words.roadKill : null)],
     [words.weight, (report) => report.weightKg],
-    [words.tag, (report) => report.tagNumber],
-    [words.territory, (report) => report.territoryName],
+    [words.tag, (report) => escapeNumericText(report.tagNumber)],
+    [words.territory, (report) => escapeNumericText(report.territoryName)],
     [words.shooter, (report) => printedShooter(report, language)],
     [words.author, (report) => report.userName ?? words.deletedUser],
     [words.lat, (report) => report.lat],
     [words.lng, (report) => report.lng],
-    [words.remark, (report) => report.remark],
+    [words.remark, (report) => escapeNumericText(report.remark)],
   ]);
 }
