@@ -2,7 +2,11 @@ import { build } from "esbuild";
 import manifest from "./package.json" with { type: "json" };
 
 await build({
-  entryPoints: { main: "src/main.ts", "pdf-worker": "src/infrastructure/pdf/pdf-worker.js" },
+  entryPoints: {
+    main: "src/main.ts",
+    "import-worker": "src/import-worker.ts",
+    "pdf-worker": "src/infrastructure/pdf/pdf-worker.js",
+  },
   outdir: "dist",
   bundle: true,
   platform: "node",

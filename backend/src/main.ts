@@ -4,6 +4,7 @@ import { existsSync } from "node:fs";
 import { openFileStore } from "./infrastructure/files/open-file-store";
 import { readLegalText } from "./infrastructure/legal-texts";
 import { smtpMailer } from "./infrastructure/mail/smtp-mailer";
+import { createTaskWorker } from "./infrastructure/task-worker";
 import { WEB_BUILD_DIR } from "./paths";
 import { createServer } from "./server";
 import { readSettings, SettingError, unusable } from "./settings";
@@ -25,6 +26,7 @@ try {
     settings,
     mailer: smtpMailer(settings.SMTP_URL, settings.MAIL_FROM),
     files: await openFileStore(settings).catch(unusable(settings.S3_URL ? "S3_URL" : "MEDIA_DIR")),
+    importWorker: createTaskWorker(new URL("./import-worker.js", import.meta.url)),
     webDir: existsSync(WEB_BUILD_DIR) ? WEB_BUILD_DIR : undefined,
   });
   for (const signal of ["SIGINT", "SIGTERM"]) process.once(signal, () => shutDown(app));

@@ -14,7 +14,7 @@ import { migrateDatabase } from "./infrastructure/migrate";
 import { unusable } from "./settings";
 
 /** What an entry point makes and hands in. */
-export interface ServerParts extends Pick<Context, "settings" | "mailer" | "files"> {
+export interface ServerParts extends Pick<Context, "settings" | "mailer" | "files" | "importWorker"> {
   now?: Context["now"];
   /** The folder of the web app's build, if it is to be served. */
   webDir?: string;

@@ -72,6 +72,17 @@ test("two processes migrate an empty database together, a first user founds a gr
   for (const secret of [token, "erster@", "52.95123"]) expect(backends[0].log()).not.toContain(secret);
 });
 
+test("the built backend parses an imported file in its worker thread", async () => {
+  const backend = await startProcess(settings);
+  const token = await foundGroup(backend, "import@waidkreis.test");
+  const body = new FormData();
+  body.append("file", new Blob(["Name;E-Mail\nVoß;voss@waidkreis.test"]), "members.csv");
+  const headers = { authorization: `Bearer ${token}` };
+  const response = await fetch(`${backend.url}/api/imports/members`, { method: "POST", headers, body });
+  expect(await response.json()).toMatchObject({ items: [{ name: "Voß", email: "voss@waidkreis.test" }] });
+  expect(await backend.stop()).toBe(0);
+});
+
 test(
   "killed 20 times under retrying clients, the backend keeps every acknowledged report once and exceeds no target",
   { timeout: 300_000 },

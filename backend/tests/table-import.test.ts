@@ -33,6 +33,7 @@ describe("contacts", () => {
       "a title with commas, and empty rows": `Name, Ort, Stand 2027\n;;;\n\n${HEADINGS}\n;;;\n${ROW}\n;;;\n`,
       "a title that starts like a picture file": `BMEL-Kontakte\n${CLEAN}`,
       "a total below it": `${CLEAN};Summe: 1;;`,
+      "a rule and a date below it": `${CLEAN};=====;;\n;Stand: 01.04.2026;;`,
       "headings repeated for printing": `${CLEAN}${HEADINGS}\n`,
       "a number protected by a formula": CLEAN.replace("01712345678", '="01712345678"'),
       "an address copied from a mail program": CLEAN.replace("gross@waidkreis.test", "J. Groß <gross@waidkreis.test>"),

@@ -1,4 +1,5 @@
 import { openFileStore } from "@waidkreis/backend/src/infrastructure/files/open-file-store";
+import { createTaskWorker } from "@waidkreis/backend/src/infrastructure/task-worker";
 import { createServer, type Server, type ServerParts } from "@waidkreis/backend/src/server";
 import { readSettings } from "@waidkreis/backend/src/settings";
 import { Mailbox } from "./mailbox";
@@ -26,6 +27,13 @@ export async function createStage(
   const mailbox = new Mailbox();
   let stoppedAt: string | undefined;
   const now = (): Date => new Date(stoppedAt ?? Date.now());
-  const server = await createServer({ settings, now, mailer: mailbox, files: await openFileStore(settings), ...parts });
+  const server = await createServer({
+    settings,
+    now,
+    mailer: mailbox,
+    files: await openFileStore(settings),
+    importWorker: createTaskWorker(new URL("./import-worker.js", import.meta.url)),
+    ...parts,
+  });
   return { ...server, ...peopleOf(server, mailbox), mailbox, setClock: (instant) => void (stoppedAt = instant) };
 }

@@ -4,13 +4,16 @@ import type { FastifyBaseLogger } from "fastify";
 import type { Database } from "../infrastructure/database";
 import type { FileStore } from "../infrastructure/files/file-store";
 import type { Mailer } from "../infrastructure/mail/mailer";
+import type { TaskWorker } from "../infrastructure/task-worker";
 import type { Settings } from "../settings";
+import type { ParseResult, ParseTask } from "./importers/file-parsers";
 
 /** Everything that a service reaches the outside through. */
 export interface Context {
   db: Database;
   mailer: Mailer;
   files: FileStore;
+  importWorker: TaskWorker<ParseTask, ParseResult>;
   settings: Settings;
   log: FastifyBaseLogger;
   now(): Date;

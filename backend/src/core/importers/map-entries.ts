@@ -7,7 +7,7 @@ import { descriptionOf, nameOf, partName, typeOf, UNNAMED } from "./feature-labe
 import type { MapFeature } from "./map-file";
 import { gapOf, isNearlyClosed, outlinesOf, withoutSmallLoops } from "./track-rings";
 
-type MapEntries = { [Kind in "territories" | "facilities"]: Entry<Omit<MapPreview[Kind][number], "known">>[] };
+export type MapEntries = { [Kind in "territories" | "facilities"]: Entry<Omit<MapPreview[Kind][number], "known">>[] };
 
 interface Outcome {
   shape?: Shape;

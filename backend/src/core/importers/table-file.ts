@@ -34,7 +34,9 @@ interface Header {
 // A workbook with a password starts like an old .xls one.
 const XLS_OR_PDF = /^(\xd0\xcf\x11\xe0|%PDF)/;
 const SEPARATORS = [";", ",", "\t", "|"];
-const TOTAL = /^(summe|gesamt(summe)?|anzahl|total)[:\s\d]*$/i;
+// A closing total or date, such as "Summe: 12" or "Stand: 01.04.2026".
+const FOOTER = /^(summe|gesamt(summe)?|anzahl|total|stand|as of)[:\s\d./-]*$/i;
+const LETTER_OR_DIGIT = /[\p{L}\p{N}]/u;
 const ROWS_ABOVE_HEADER = 50;
 const MOST_COLUMNS = 256;
 // Spreadsheets save formatted rows even when they are empty, up to as many as a sheet has.
@@ -70,9 +72,9 @@ function rowsBelow({ sheet, index, headings, columns }: Header): TableRow[] {
   const rows: TableRow[] = [];
   for (const [position, row] of sheet.rows.entries()) {
     const texts = position > index && row.some(Boolean) ? textsOf(row) : [];
-    const opening = texts.find(Boolean);
+    const opening = texts.find((text) => LETTER_OR_DIGIT.test(text));
     // A list laid out for printing repeats its headings on every page.
-    if (!opening || TOTAL.test(opening) || texts.every((text, at) => text === headings[at])) continue;
+    if (!opening || FOOTER.test(opening) || texts.every((text, at) => text === headings[at])) continue;
     if (rows.length === LIMITS.importRows) throw new Refusal("importTooManyRows", { limit: LIMITS.importRows });
     rows.push({
       number: position + 1,

@@ -1,4 +1,3 @@
-import type { RefusalCode } from "@waidkreis/contracts/routes/refusals";
 import type { Shape } from "@waidkreis/contracts/rules/polygon";
 import type { ContactFields } from "@waidkreis/contracts/schemas/contacts";
 import { newFacility } from "@waidkreis/contracts/schemas/facilities";
@@ -18,11 +17,8 @@ import { insertTerritories, territoryRecords } from "../../infrastructure/reposi
 import type { Actor, Context } from "../context";
 import { importProblem } from "../factories/import-problem-factory";
 import type { Entry } from "../importers/entry";
+import type { ParsedFiles } from "../importers/file-parsers";
 import { contactMarks, facilityMarks, stockOf, territoryMarks, type Place, type Stock } from "../importers/likeness";
-import { mapEntries } from "../importers/map-entries";
-import { readMapFile } from "../importers/map-file";
-import { contactEntry, inviteeEntry } from "../importers/people-entries";
-import { readTable, type Table, type TableRow } from "../importers/table-file";
 import { Refusal } from "../refusal";
 
 interface Preview<Item> {
@@ -57,22 +53,20 @@ function previewOf<Item>(entries: Entry<Item>[], stock: Stock<NoInfer<Item>>): P
   return { items: [...items.values()], problems };
 }
 
-function entriesIn<Item>(
-  table: Table | undefined,
-  entryOf: (row: TableRow) => Entry<Item>,
-  headless: RefusalCode,
-): Entry<Item>[] {
-  if (!table) throw new Refusal(headless);
-  if (table.rows.length === 0) throw new Refusal("importEmpty");
-  const skipped = table.otherSheets.map((name) => ({ origin: { name }, finding: { code: "sheetSkipped" as const } }));
-  return [...skipped, ...table.rows.map(entryOf)];
+async function parseFile<Kind extends keyof ParsedFiles>(
+  { importWorker }: Context,
+  { language }: Actor,
+  kind: Kind,
+  bytes: Buffer,
+): Promise<ParsedFiles[Kind]> {
+  const result = await importWorker.run({ kind, bytes, language });
+  if ("refusal" in result) throw new Refusal(result.refusal.code, result.refusal.details);
+  return result.entries as ParsedFiles[Kind];
 }
 
-export async function previewMap({ db }: Context, actor: Actor, file: Buffer): Promise<MapPreview> {
-  const features = readMapFile(file);
-  if (features.length === 0) throw new Refusal("importEmpty");
-  const entries = mapEntries(features, actor.language);
-  const stock = await mapStock(db, actor.groupId);
+export async function previewMap(context: Context, actor: Actor, file: Buffer): Promise<MapPreview> {
+  const entries = await parseFile(context, actor, "map", file);
+  const stock = await mapStock(context.db, actor.groupId);
   const territories = previewOf(entries.territories, stock.territories);
   const facilities = previewOf(entries.facilities, stock.facilities);
   return {
@@ -82,14 +76,15 @@ export async function previewMap({ db }: Context, actor: Actor, file: Buffer): P
   };
 }
 
-export async function previewContacts({ db }: Context, actor: Actor, file: Buffer): Promise<ContactPreview> {
-  const table = await readTable(file, ["name", "lastName", "contactPerson", "company"]);
-  return previewOf(entriesIn(table, contactEntry, "importNoNameColumn"), await contactStock(db, actor.groupId));
+export async function previewContacts(context: Context, actor: Actor, file: Buffer): Promise<ContactPreview> {
+  const entries = await parseFile(context, actor, "contacts", file);
+  return previewOf(entries, await contactStock(context.db, actor.groupId));
 }
 
-export async function previewMembers({ db }: Context, { groupId }: Actor, file: Buffer): Promise<MemberPreview> {
-  const entries = entriesIn(await readTable(file, ["email"]), inviteeEntry, "importNoEmailColumn");
-  const reached = await listReachedAddresses(db, groupId);
+export async function previewMembers(context: Context, actor: Actor, file: Buffer): Promise<MemberPreview> {
+  const { groupId } = actor;
+  const entries = await parseFile(context, actor, "members", file);
+  const reached = await listReachedAddresses(context.db, groupId);
   return previewOf(
     entries,
     stockOf<{ email: string }>(groupId, ({ email }) => [email], reached),

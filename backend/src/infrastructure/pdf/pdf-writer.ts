@@ -1,7 +1,6 @@
 import type { Language } from "@waidkreis/contracts/schemas/common";
-import { once } from "node:events";
-import { Worker } from "node:worker_threads";
 import type { TDocumentDefinitions } from "pdfmake/interfaces";
+import { createTaskWorker } from "../task-worker";
 
 export const PDF_COLORS = { ink: "#1c211d", muted: "#565e57", fir: "#24513b", sand: "#efe6d5", rule: "#c9cdc6" };
 
@@ -15,21 +14,15 @@ export interface PdfDefinition extends Pick<TDocumentDefinitions, "content" | "p
   language: Language;
 }
 
-// Laying out a season's list takes seconds, in which the main thread would answer nobody.
-async function layOut(definition: PdfDefinition): Promise<Buffer> {
-  const workerData = { ...definition, colors: PDF_COLORS, tableLayout: PDF_TABLE };
-  const [bytes] = await once(new Worker(new URL("./pdf-worker.js", import.meta.url), { workerData }), "message");
-  return Buffer.from(bytes);
-}
+type PdfTask = PdfDefinition & { colors: typeof PDF_COLORS; tableLayout: string };
 
-let previous: Promise<unknown> = Promise.resolve();
+// Laying out a season's list takes seconds of CPU time.
+const pdfWorker = createTaskWorker<PdfTask, Uint8Array>(new URL("./pdf-worker.js", import.meta.url));
 
 /**
  * An A4 document. Its content is plain data, without functions. It may use the styles `heading`, `tableHead` and
- * `note`, and `bold` but no italics. Documents are made one after another, which bounds the memory they take.
+ * `note`, and `bold` but no italics.
  */
-export function writePdf(definition: PdfDefinition): Promise<Buffer> {
-  const written = previous.then(() => layOut(definition));
-  previous = Promise.allSettled([written]);
-  return written;
+export async function writePdf(definition: PdfDefinition): Promise<Buffer> {
+  return Buffer.from(await pdfWorker.run({ ...definition, colors: PDF_COLORS, tableLayout: PDF_TABLE }));
 }

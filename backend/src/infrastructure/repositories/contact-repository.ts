@@ -1,10 +1,12 @@
 import type { ContactFields } from "@waidkreis/contracts/schemas/contacts";
 import type { Executor } from "../database";
 import { contacts } from "../schema/contacts";
+import { splitIntoBatches } from "./batches";
 import { groupRecords } from "./group-records";
 
 export const contactRecords = groupRecords(contacts, contacts.name);
 
 export async function insertContacts(db: Executor, groupId: string, items: ContactFields[]): Promise<void> {
-  if (items.length > 0) await db.insert(contacts).values(items.map((item) => ({ ...item, groupId })));
+  const rows = items.map((item) => ({ ...item, groupId }));
+  for (const batch of splitIntoBatches(rows)) await db.insert(contacts).values(batch);
 }
