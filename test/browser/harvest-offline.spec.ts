@@ -73,6 +73,35 @@ test("the last free head is stored but the reply is lost: the retry counts once 
   await deviceKnows(page, "red");
 });
 
+test("the last free head turns the light red although the connection drops right after the response", async ({
+  server,
+  visit,
+}) => {
+  const { member } = await groupWithYearlings(server, 9);
+  const page = await visit(member, "/more/harvest/free");
+  await beginYearling(page);
+  await expect(light(page, "gelb")).toBeVisible();
+  await page.route("**/api/harvest/overview*", (route) => route.abort());
+  await submit(page);
+  await expect(shown(page, /^Gemeldet/)).toBeVisible();
+  await page.reload();
+  await expect(light(page, "rot")).toBeVisible();
+  await expect(shown(page, "10 von 10")).toBeVisible();
+});
+
+test("a queued correction that adds a shot counts in the light", async ({ server, visit }) => {
+  const { admin, report } = await groupWithYearlings(server, 7);
+  const page = await visit(admin, `/more/harvest/reports/${report.id}/edit`);
+  await page.route(`**/api/harvest/reports/${report.id}`, (route) =>
+    route.request().method() === "PATCH" ? route.abort() : route.continue(),
+  );
+  await field(page, "Anzahl").fill("9");
+  await button(page, "Speichern").click();
+  await expect(field(page, "Anzahl")).toBeHidden();
+  await page.goto("/more/harvest/free");
+  await expect(shown(page, "9 von 10")).toBeVisible();
+});
+
 test("another member takes the last head while a report is queued: its author is told, and can edit it with nothing lost", async ({
   server,
   visit,

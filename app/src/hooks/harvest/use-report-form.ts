@@ -1,6 +1,6 @@
 import { harvestRoutes } from "@waidkreis/contracts/routes/harvest";
-import { addedShots, classKey, lineFor } from "@waidkreis/contracts/rules/harvest-totals";
-import { seasonOf, yearOfSeason } from "@waidkreis/contracts/rules/season";
+import { classKey, lineFor } from "@waidkreis/contracts/rules/harvest-totals";
+import { seasonOf } from "@waidkreis/contracts/rules/season";
 import { admitsShots } from "@waidkreis/contracts/rules/traffic-light";
 import { factsUnlike, type HarvestFacts, type HarvestReport } from "@waidkreis/contracts/schemas/harvest";
 import { useState } from "react";
@@ -8,7 +8,7 @@ import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { isRefusal } from "../../api/api-error";
 import { notify } from "../../atoms/feedback-atoms";
-import { instantSoFar, reportFormSchema, valuesOf, type ReportValues } from "../../utils/harvest-form";
+import { countAddedShots, instantSoFar, reportFormSchema, valuesOf, type ReportValues } from "../../utils/harvest-form";
 import { sendOrQueue } from "../data/write";
 import { useAppForm, type AppForm } from "../form/use-app-form";
 import type { Draft } from "../form/use-draft";
@@ -58,11 +58,11 @@ export function useReportForm(start: HarvestFacts, stored: HarvestReport | undef
   const values = useWatch({ control: form.control }) as ReportValues;
   const season = seasonOf(instantSoFar(values, group.timeZone), group);
   const lights = useLights(season, form.draft.itemId);
-  const added = addedShots(stored && { ...stored, seasonYear: yearOfSeason(stored.season) }, {
+  const added = countAddedShots(stored, {
     ...values,
     count: Number(values.count) || 1,
     status: stored?.status ?? "booked",
-    seasonYear: yearOfSeason(season),
+    season,
   });
 
   const blocked = !admitsShots(lineFor(lights.data ?? [], values), added);
