@@ -24,6 +24,12 @@ export default [
     path: "/news/harvest/new?species=wildBoar",
     act: tap("radio", /Fallwild|Found dead/),
   },
+  {
+    name: "harvest-form-species",
+    as: "member",
+    path: "/news/harvest/new",
+    act: tap("button", /^(Andere Wildart|Other species)/),
+  },
   { name: "harvest-free", as: "member", path: "/more/harvest/free" },
   { name: "harvest-mine", as: "member", path: "/more/harvest/mine" },
   { name: "harvest-report", as: "member", path: ({ member }) => newestReportOf(member, "booked") },

@@ -35,9 +35,26 @@ export default [
   },
   { name: "reservations-timeline-empty", as: "founder", path: "/map/reservations/timeline" },
   { name: "hunts-plan", as: "member", path: huntPath },
+  {
+    name: "hunts-plan-map",
+    as: "member",
+    path: huntPath,
+    act: (page) => tap(page, /^(Karte groß zeigen|Enlarge the map)/),
+  },
   { name: "hunts-plan-unseated", as: "admin", path: huntPath },
   { name: "hunts-edit", ...editing },
   { name: "hunts-edit-stand", ...editing, act: (page) => tap(page, /^Drückjagdbock 4/) },
+  {
+    name: "hunts-edit-guest",
+    ...editing,
+    async act(page) {
+      await tap(page, /^Drückjagdbock 4/);
+      await page
+        .getByRole("dialog")
+        .getByText(/^(Weiterer Gast|Another guest)/)
+        .click();
+    },
+  },
   {
     name: "hunts-edit-list",
     ...editing,

@@ -6,8 +6,8 @@ import type { ReactNode } from "react";
 import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { FACILITY_ICONS } from "../../constants/facilities";
+import { saveRecord } from "../../hooks/data/record-writes";
 import { useRecord } from "../../hooks/data/use-read";
-import { sendOrQueue } from "../../hooks/data/write";
 import { useAppForm } from "../../hooks/form/use-app-form";
 import { useNavigate } from "../../hooks/routing/use-navigate";
 import { attachmentList, attachmentsOf, keysOf } from "../../services/attachment";
@@ -42,9 +42,12 @@ function FacilityForm({ facility, place }: { facility?: Facility; place?: Point 
     },
     async onSubmit({ photos, ...fields }, draft) {
       const body = { ...fields, photoKeys: keysOf(photos) };
-      const options = { label: body.name, success: t("common.saved"), draft, attachments: photos };
-      if (id) await sendOrQueue(facilityRoutes.update, { params: { id }, body }, options);
-      else await sendOrQueue(facilityRoutes.create, { body: { ...body, id: draft.newId } }, options);
+      await saveRecord(facilityRoutes, facility, body, {
+        label: body.name,
+        draft,
+        attachments: photos,
+        together: ["lat", "lng"],
+      });
       back();
     },
   });

@@ -3,8 +3,8 @@ import type { Territory } from "@waidkreis/contracts/schemas/territories";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { useFormat } from "../../hooks/common/use-format";
+import { deleteRecord } from "../../hooks/data/record-writes";
 import { useList } from "../../hooks/data/use-read";
-import { deleteTerritory } from "../../hooks/map/delete-territory";
 import { useQueued } from "../../hooks/outbox/use-queued";
 import { useNavigate } from "../../hooks/routing/use-navigate";
 import { dotted } from "../../utils/format";
@@ -24,6 +24,11 @@ function TerritoryCard({ territory }: { territory: Territory }): ReactNode {
   const { open } = useNavigate();
   const format = useFormat();
   const { id, name, hectares, holes } = territory;
+  const deletion = {
+    label: name,
+    title: t("map.territories.deleteTitle", { name }),
+    message: t("map.territories.deleteText"),
+  };
   return (
     <ListCard
       title={name}
@@ -43,7 +48,7 @@ function TerritoryCard({ territory }: { territory: Territory }): ReactNode {
             icon="trash-can-outline"
             color="danger"
             label={t("map.territories.delete", { name })}
-            onPress={() => deleteTerritory(territory)}
+            onPress={() => deleteRecord(territoryRoutes, id, deletion)}
           />
         </Row>
       }

@@ -6,8 +6,8 @@ import { useFormState } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { SPACE } from "../../constants/theme";
+import { saveRecord } from "../../hooks/data/record-writes";
 import { useRecord } from "../../hooks/data/use-read";
-import { sendOrQueue } from "../../hooks/data/write";
 import { useAppForm } from "../../hooks/form/use-app-form";
 import { useBoundaryEditor } from "../../hooks/map/use-boundary-editor";
 import { useTerritories } from "../../hooks/map/use-territories";
@@ -30,9 +30,7 @@ function TerritoryForm({ territory }: { territory?: Territory }): ReactNode {
     schema: newTerritory,
     defaultValues: { name, polygon, holes },
     async onSubmit(body, draft) {
-      const options = { label: body.name, success: t("common.saved"), draft };
-      if (id) await sendOrQueue(territoryRoutes.update, { params: { id }, body }, options);
-      else await sendOrQueue(territoryRoutes.create, { body: { ...body, id: draft.newId } }, options);
+      await saveRecord(territoryRoutes, territory, body, { label: body.name, draft });
       back();
     },
   });
