@@ -40,7 +40,10 @@ const schema = z.object({
     .positive("must be above 0")
     .default(LIMITS.groupStorageGigabytes),
   DATABASE_POOL_SIZE: wholeNumber(6, 500).default(14),
-  S3_URL: z.url({ protocol: /^https?$/, error: "must look like https://key:secret@host/bucket" }).optional(),
+  S3_URL: z
+    .string()
+    .regex(/^https?:\/\/[^:/@]+:[^/@]+@[^/@]+\/[^/]+\/?$/, "must look like https://key:secret@host/bucket")
+    .optional(),
   S3_REGION: z.string().default("us-east-1"),
   TRUSTED_PROXIES: listOf(
     z.union(

@@ -53,6 +53,13 @@ describe("settings", () => {
       expect(() => readSettings({ ...required, [name]: "Unsinn" })).toThrow(new RegExp(`^${name} must .*$`));
     },
   );
+
+  test.each(["https://s3.waidkreis.test/media", "https://key:secret@s3.waidkreis.test"])(
+    "S3_URL %s is rejected because it lacks credentials or a bucket",
+    (S3_URL) => {
+      expect(() => readSettings({ ...required, S3_URL })).toThrow("S3_URL must look like");
+    },
+  );
 });
 
 describe("the web app", () => {

@@ -86,3 +86,12 @@ test("the media cookie opens nothing else, as a cookie or as a token", async () 
   expect(await outcome(nobody.attempt(accountRoutes.me, { headers }))).toBe("401 signedOut");
   expect(await outcome(callerFor(server, cookie.value).attempt(accountRoutes.me))).toBe("401 signedOut");
 });
+
+test("concurrent requests each resolve their own session", async () => {
+  const [first, second] = [await server.signIn(), await server.signIn()];
+  const tokens = [first.token, "unknown-token", second.token, first.token];
+  const responses = await Promise.all(
+    tokens.map((token) => server.nobody.attempt(accountRoutes.me, { headers: { authorization: `Bearer ${token}` } })),
+  );
+  expect(responses.map((response) => response.json().id)).toEqual([first.id, undefined, second.id, first.id]);
+});

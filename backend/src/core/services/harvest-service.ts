@@ -1,4 +1,5 @@
 import { harvestProblems, isClosed, mayCorrect, withImplied } from "@waidkreis/contracts/rules/harvest-report";
+import { totalsOf } from "@waidkreis/contracts/rules/harvest-totals";
 import { seasonYearOf, type HuntingCalendar } from "@waidkreis/contracts/rules/season";
 import { iso } from "@waidkreis/contracts/rules/time";
 import {
@@ -11,7 +12,7 @@ import {
 import type { Executor } from "../../infrastructure/database";
 import {
   findTerritoryName,
-  insertReport,
+  insertAndCountReport,
   insertRevision,
   reportRecords,
   type NamedReport,
@@ -24,7 +25,7 @@ import { found, invalid, Refusal } from "../refusal";
 import { createOnce } from "./create-once";
 import { readReport } from "./harvest-reading-service";
 import { tell, withdrawNotices } from "./notice-service";
-import { raiseTarget, recount } from "./tally-service";
+import { getQuotaRefusal, raiseTarget, recount } from "./tally-service";
 
 type Settled = HarvestFacts & Pick<NamedReport, "seasonYear">;
 type Action = HarvestRevision["action"];
@@ -75,9 +76,10 @@ export async function fileReport(
         status: "booked",
         createdAt: iso(now),
       };
-      await insertReport(tx, report);
-      // Last, because the tally stays locked from here to the commit.
-      const refusal = await recount(tx, undefined, report);
+      const increments = totalsOf(report);
+      // Runs last because the tally row stays locked until the commit.
+      const tally = await insertAndCountReport(tx, report, increments);
+      const refusal = getQuotaRefusal(tally, increments.shot);
       if (!refusal) return report;
       if (!passOn) throw refusal;
 

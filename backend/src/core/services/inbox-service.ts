@@ -1,6 +1,6 @@
 import { NOTICE_WAIT_SECONDS } from "@waidkreis/contracts/rules/notices";
 import type { ReadNotices, UnreadNotices } from "@waidkreis/contracts/schemas/notices";
-import { setImmediate } from "node:timers/promises";
+import { createBatchedLookup } from "../../infrastructure/batched-lookup";
 import { listUnread, setRead } from "../../infrastructure/repositories/notice-repository";
 import { listenForWakeUps, wake } from "../../infrastructure/wake-ups";
 import type { Account, Context } from "../context";
@@ -20,21 +20,17 @@ interface WaitingRoom {
   close(): Promise<void>;
 }
 
-/** A push rouses a whole group in one turn of the event loop, and all who ask in one turn share a statement. */
-function unreadReader({ db }: Context): (userId: string) => Promise<UnreadNotices> {
-  const asking: string[] = [];
-  let answers: ReturnType<typeof listUnread>;
-  return async (userId) => {
-    if (asking.push(userId) === 1) answers = setImmediate().then(() => listUnread(db, asking.splice(0)));
-    const { count = 0, items = [] } = (await answers).get(userId) ?? {};
-    return { stamp: digest([count, ...items.map(({ id }) => id)].join()).slice(0, 16), count, items };
-  };
+// One push resumes the long polls of a whole group in the same event-loop iteration.
+const findUnread = createBatchedLookup(listUnread);
+
+async function getUnreadNotices({ db }: Context, userId: string): Promise<UnreadNotices> {
+  const { count = 0, items = [] } = (await findUnread(db, userId)) ?? {};
+  return { stamp: digest([count, ...items.map(({ id }) => id)].join()).slice(0, 16), count, items };
 }
 
 /** A waiting request costs a timer and two listeners. It holds no database connection. */
 export function openWaitingRoom(context: Context): WaitingRoom {
   const wakeUps = listenForWakeUps(context.settings.DATABASE_URL, context.log);
-  const readUnread = unreadReader(context);
   const waits = new Set<Wait["end"]>();
   let closed = false;
 
@@ -52,7 +48,7 @@ export function openWaitingRoom(context: Context): WaitingRoom {
     async function look(): Promise<UnreadNotices> {
       // Armed before the read, so that a wake-up during it is not missed.
       const roused = new Promise<boolean>((resolve) => (rouse = resolve));
-      const unread = await readUnread(id);
+      const unread = await getUnreadNotices(context, id);
       return unread.stamp === stamp && !ended && (await roused) ? look() : unread;
     }
 

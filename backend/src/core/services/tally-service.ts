@@ -28,19 +28,22 @@ function count(tx: Executor, report: HarvestReportRow, sign: 1 | -1): Promise<Ta
 }
 
 /**
- * Makes the tallies follow a new or changed report. If that added shots past their target, it returns the refusal,
+ * Makes the tallies follow a changed report. If that added shots past their target, it returns the refusal,
  * and the caller must throw it or take the change back.
  */
 export async function recount(
   tx: Executor,
-  before: HarvestReportRow | undefined,
+  before: HarvestReportRow,
   after: HarvestReportRow,
 ): Promise<Refusal | undefined> {
-  if (before) await count(tx, before, -1);
-  const { target, shot } = await count(tx, after, 1);
-  const added = addedShots(before, after);
-  const quota = { target, shot: shot - added };
-  if (target === null || admitsShots(quota, added)) return undefined;
+  await count(tx, before, -1);
+  return getQuotaRefusal(await count(tx, after, 1), addedShots(before, after));
+}
+
+/** Returns a refusal if `addedShotCount`, which the tally already includes, exceeds the tally's target. */
+export function getQuotaRefusal({ target, shot }: Tally, addedShotCount: number): Refusal | undefined {
+  const quota = { target, shot: shot - addedShotCount };
+  if (target === null || admitsShots(quota, addedShotCount)) return undefined;
   return new Refusal("targetExceeded", { ...quota, target, free: headsFree(quota) });
 }
 

@@ -1,11 +1,17 @@
-import type { HarvestCategory, HarvestRevision, HarvestStatistics } from "@waidkreis/contracts/schemas/harvest";
+import type {
+  HarvestCategory,
+  HarvestRevision,
+  HarvestStatistics,
+  HarvestTotals,
+} from "@waidkreis/contracts/schemas/harvest";
 import { and, desc, eq, getTableColumns, sql, type Placeholder, type SQL } from "drizzle-orm";
-import { prepared, type Executor } from "../database";
+import { only, prepared, type Executor } from "../database";
 import { users } from "../schema/accounts";
 import { harvestReports as reports, harvestRevisions, type HarvestReportRow } from "../schema/harvest";
 import { territories } from "../schema/map";
 import { groupRecords } from "./group-records";
 import { readCursor, type Position } from "./paging";
+import { prepareTallyIncrement, type Tally } from "./tally-repository";
 
 export type NamedReport = HarvestReportRow & { userName: string | null };
 
@@ -59,16 +65,19 @@ export function searchReports(
   return search(db).execute({ ...criteria, belowAt: below.at, belowId: below.id, limit });
 }
 
-const everyColumn = Object.fromEntries(Object.keys(columns).map((name) => [name, value(name)]));
-const insertion = prepared((db) =>
-  db
-    .insert(reports)
-    .values(everyColumn as Record<keyof HarvestReportRow, Placeholder>)
-    .prepare("harvest_insertion"),
-);
+const insertAndCount = prepared((db) => {
+  const placeholders = Object.fromEntries(Object.keys(columns).map((name) => [name, value(name)]));
+  const insert = db.insert(reports).values(placeholders as Record<keyof HarvestReportRow, Placeholder>);
+  return prepareTallyIncrement(db.with(db.$with("inserted").as(insert)), "harvest_insert_and_count");
+});
 
-export async function insertReport(tx: Executor, report: HarvestReportRow): Promise<void> {
-  await insertion(tx).execute(report);
+/** Inserts `report` and adds `increments` to its tally in one round trip. Returns the updated tally. */
+export async function insertAndCountReport(
+  tx: Executor,
+  report: HarvestReportRow,
+  increments: HarvestTotals,
+): Promise<Tally> {
+  return only(await insertAndCount(tx).execute({ ...report, ...increments }));
 }
 
 // Reading the whole territory would bring its boundary along.

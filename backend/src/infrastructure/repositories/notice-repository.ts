@@ -55,7 +55,7 @@ export function listNotices(db: Executor, userId: string, after: Position): Prom
 }
 
 /** By user id. Those with nothing unread are left out. */
-export async function listUnread(db: Executor, userIds: string[]): Promise<Map<string, Unread>> {
+export async function listUnread(db: Executor, userIds: readonly string[]): Promise<Map<string, Unread>> {
   const byUser = new Map<string, Unread>();
   for (const { userId, total, place, ...notice } of await unread(db).execute({ userIds })) {
     if (!byUser.has(userId)) byUser.set(userId, { count: total, items: [] });

@@ -1,16 +1,18 @@
 import { eq, lt, sql } from "drizzle-orm";
 import type { Account } from "../../core/context";
-import { prepared, type Executor } from "../database";
+import { createBatchedLookup } from "../batched-lookup";
+import { prepared, type Database, type Executor } from "../database";
 import { groups, sessions, users } from "../schema/accounts";
 
 export type SessionKey = "tokenHash" | "mediaHash";
 type Session = Account & { lastUsedAt: string };
-type Lookup = (db: Executor) => { execute(values: { hash: string }): Promise<Session[]> };
 
-function lookupBy(key: SessionKey): Lookup {
+function createSessionLookup(key: SessionKey): (db: Database, hash: string) => Promise<Session | undefined> {
   const { id, email, displayName, role, status, language, groupId } = users;
   const { timeZone, seasonStartMonth } = groups;
-  return prepared((db) =>
+  // The subquery hides the array length from the planner, which then reuses one generic plan for every batch size.
+  const hashes = sql`(select ${sql.placeholder("hashes")}::text[])::text[]`;
+  const statement = prepared((db) =>
     db
       .select({
         id,
@@ -23,19 +25,24 @@ function lookupBy(key: SessionKey): Lookup {
         timeZone,
         seasonStartMonth,
         lastUsedAt: sessions.lastUsedAt,
+        hash: sessions[key],
       })
       .from(sessions)
       .innerJoin(users, eq(users.id, sessions.userId))
       .leftJoin(groups, eq(groups.id, users.groupId))
-      .where(eq(sessions[key], sql.placeholder("hash")))
-      .prepare(`session_by_${key}`),
+      .where(sql`${sessions[key]} = any(${hashes})`)
+      .prepare(`sessions_by_${key}`),
   );
+  return createBatchedLookup(async (db, keys) => {
+    const rows = await statement(db).execute({ hashes: keys });
+    return new Map(rows.map((row) => [row.hash, row]));
+  });
 }
 
-const lookups: Record<SessionKey, Lookup> = { tokenHash: lookupBy("tokenHash"), mediaHash: lookupBy("mediaHash") };
+const sessionLookups = { tokenHash: createSessionLookup("tokenHash"), mediaHash: createSessionLookup("mediaHash") };
 
-export async function findSession(db: Executor, key: SessionKey, hash: string): Promise<Session | undefined> {
-  return (await lookups[key](db).execute({ hash }))[0];
+export function findSession(db: Database, key: SessionKey, hash: string): Promise<Session | undefined> {
+  return sessionLookups[key](db, hash);
 }
 
 export async function insertSession(db: Executor, session: typeof sessions.$inferInsert): Promise<void> {

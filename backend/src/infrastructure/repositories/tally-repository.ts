@@ -37,8 +37,12 @@ function added(category: HarvestCategory): SQL {
   return sql`${harvestTallies[category]} + ${value(category)}`;
 }
 
-const addition = prepared((db) =>
-  db
+/** The placeholders are the fields of `TallyKey` and `HarvestTotals`. */
+export function prepareTallyIncrement(
+  db: Pick<Executor, "insert">,
+  statementName: string,
+): { execute(values: Record<string, unknown>): Promise<Tally[]> } {
+  return db
     .insert(harvestTallies)
     .values({
       groupId: value("groupId"),
@@ -54,12 +58,14 @@ const addition = prepared((db) =>
       set: { shot: added("shot"), fallen: added("fallen"), wolfKill: added("wolfKill") },
     })
     .returning(tallyColumns)
-    .prepare("tally_addition"),
-);
+    .prepare(statementName);
+}
+
+const tallyIncrement = prepared((db) => prepareTallyIncrement(db, "tally_increment"));
 
 /** Racing additions queue on the row, so each sees the sum of all before it. */
 export async function addToTally(tx: Executor, line: TallyKey, heads: HarvestTotals): Promise<Tally> {
-  return only(await addition(tx).execute({ ...line, ...heads }));
+  return only(await tallyIncrement(tx).execute({ ...line, ...heads }));
 }
 
 const talliesOfSeason = prepared((db) =>
