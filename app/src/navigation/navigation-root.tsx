@@ -7,8 +7,9 @@ import {
 } from "@react-navigation/native";
 import { useAtomValue } from "jotai";
 import { useMemo, type ReactNode } from "react";
-import { Portal, useTheme } from "react-native-paper";
+import { useTheme } from "react-native-paper";
 import { servicesAtom } from "../atoms/services-atoms";
+import { ModalHost } from "../components/common/modal-portal";
 import { QuestionDialog } from "../components/common/question-dialog";
 import { APP_LINK_PREFIX } from "../constants/links";
 import { useColors } from "../hooks/common/use-colors";
@@ -32,10 +33,10 @@ export function NavigationRoot({ linkingConfig, children }: Props): ReactNode {
   );
   return (
     <NavigationContainer theme={theme} linking={linking} documentTitle={{ enabled: false }}>
-      <Portal.Host>
+      <ModalHost>
         {children}
         <QuestionDialog />
-      </Portal.Host>
+      </ModalHost>
     </NavigationContainer>
   );
 }

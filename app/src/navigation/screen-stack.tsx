@@ -10,6 +10,9 @@ type RouteParams = { id?: string; outboxId?: string } | undefined;
 
 const Stack = createNativeStackNavigator<Record<string, RouteParams>>();
 
+// iOS 26 starts the back gesture anywhere on the screen by default, which cancels pans on maps and zoomed images.
+const SCREEN_OPTIONS = { headerShown: false, fullScreenGestureEnabled: false };
+
 export function createStackLinking(screens: StackScreens): {
   initialRouteName?: string;
   screens: Record<string, string>;
@@ -27,7 +30,7 @@ function getRouteId({ params }: { params: RouteParams }): string | undefined {
 
 export function ScreenStack({ screens }: { screens: StackScreens }): ReactNode {
   return (
-    <Stack.Navigator screenOptions={{ headerShown: false }}>
+    <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
       {Object.entries(screens).map(([name, entry], index) => {
         const Component = entry.Component as ComponentType<object>;
         const isInitialRoute = index === 0;

@@ -4,6 +4,14 @@ import { shareAsync } from "expo-sharing";
 /** The bytes or text themselves, or a file on the device. */
 export type FileContent = ArrayBuffer | string | { uri: string };
 
+const getShareDirectory = (): Directory => new Directory(Paths.cache, "shared");
+
+/** Deletes the copy that `handOver` leaves in the cache directory. */
+export function deleteSharedFile(): void {
+  const directory = getShareDirectory();
+  if (directory.exists) directory.delete();
+}
+
 export function hasShareSheet(): boolean {
   return true;
 }
@@ -11,10 +19,10 @@ export function hasShareSheet(): boolean {
 /** Opens the share sheet. The other app shows the file's name, so the content is put under that name first. */
 export async function handOver(content: FileContent, name: string, mimeType: string): Promise<void> {
   // Android's sheet closes before the other app has read the file, so it is cleared away on the next call.
-  const folder = new Directory(Paths.cache, "shared");
-  if (folder.exists) folder.delete();
-  folder.create();
-  const file = new File(folder, name);
+  deleteSharedFile();
+  const directory = getShareDirectory();
+  directory.create();
+  const file = new File(directory, name);
   if (typeof content === "string") file.write(content);
   else if ("uri" in content) await new File(content.uri).copy(file);
   else file.write(new Uint8Array(content));

@@ -7,6 +7,9 @@ function save(file: File): void {
   setTimeout(() => URL.revokeObjectURL(href), MINUTE_MS);
 }
 
+/** Browsers share from memory, so there is no copy to delete. */
+export function deleteSharedFile(): void {}
+
 export function hasShareSheet(): boolean {
   return "canShare" in navigator && matchMedia("(pointer: coarse)").matches;
 }

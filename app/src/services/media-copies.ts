@@ -5,6 +5,7 @@ import { download } from "../api/download";
 import { copyNamed, nameOfCopy, surplusCopies, type Copy } from "../utils/copy-names";
 import type { FileSource } from "./attachment";
 import { deviceFolder } from "./device-folder";
+import { deleteSharedFile } from "./file-sharing";
 
 export type LocalFile = Omit<FileSource, "name">;
 type OnProgress = (fraction: number) => void;
@@ -83,4 +84,5 @@ export async function wipeMediaCopies(): Promise<void> {
   opened.clear();
   loading.clear();
   await folder.drop(await folder.list());
+  deleteSharedFile();
 }

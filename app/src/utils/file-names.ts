@@ -7,7 +7,10 @@ export function withoutExtension(fileName: string): string {
 /** A title such as "Jagdzeiten 2026/27" as a name that every file system takes. Most allow 255 bytes. */
 export function safeFileName(fileName: string): string {
   const stem = withoutExtension(fileName)
-    .replace(/[\\/:*?"<>|#%]/g, "-")
+    // expo-file-system leaves "[", "]" and "^" unescaped, and Android's URI parser throws on them.
+    .replaceAll("[", "(")
+    .replaceAll("]", ")")
+    .replace(/[\\/:*?"<>|#%^]/g, "-")
     .replace(/\s+/g, " ")
     .replace(/^[. ]+/, "");
   return ([...stem].slice(0, 60).join("").trim() || "Waidkreis") + (EXTENSION.exec(fileName)?.[0] ?? "");

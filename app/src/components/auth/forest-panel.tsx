@@ -21,18 +21,21 @@ export function ForestPanel({ children }: PropsWithChildren): ReactNode {
         <Image source={dark ? forestByNight : forestByDay} contentPosition="bottom" style={styles.fill} />
       </View>
       <SafeAreaView style={styles.fill}>
-        <KeyboardScroll contentContainerStyle={styles.content}>
-          <Card fill="panel" padding="lg" gap="lg" style={styles.panel}>
-            <Row wrap justify="center" gap="md">
-              <Emblem size={56} />
-              <AppText variant="figure" role="heading" maxFontSizeMultiplier={1.2}>
-                Waidkreis
-              </AppText>
-            </Row>
-            {children}
-          </Card>
-        </KeyboardScroll>
-        <RemarkBar />
+        {/* An absolutely positioned child ignores the safe area's padding, so RemarkBar needs this parent. */}
+        <View style={styles.fill}>
+          <KeyboardScroll contentContainerStyle={styles.content}>
+            <Card fill="panel" padding="lg" gap="lg" style={styles.panel}>
+              <Row wrap justify="center" gap="md">
+                <Emblem size={56} />
+                <AppText variant="figure" role="heading" maxFontSizeMultiplier={1.2}>
+                  Waidkreis
+                </AppText>
+              </Row>
+              {children}
+            </Card>
+          </KeyboardScroll>
+          <RemarkBar />
+        </View>
       </SafeAreaView>
     </View>
   );

@@ -1,7 +1,6 @@
 import { useEffect, useEffectEvent, useRef, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { BackHandler, Platform, Pressable, ScrollView, StyleSheet, View } from "react-native";
-import { Portal } from "react-native-paper";
 import { RADIUS, SPACE } from "../../constants/theme";
 import { useColors } from "../../hooks/common/use-colors";
 import { useScreenFocused } from "../../hooks/routing/use-screen-focused";
@@ -9,6 +8,7 @@ import { AppText } from "./app-text";
 import { IconButton } from "./icon-button";
 import { KeyboardClear } from "./keyboard";
 import { Row } from "./layout";
+import { ModalPortal } from "./modal-portal";
 import { SafeAreaView } from "react-native-safe-area-context";
 
 interface Props {
@@ -16,23 +16,29 @@ interface Props {
   onClose(): void;
   /** Buttons with `grow`. */
   buttons?: ReactNode;
+  /** Set to false for content that handles drags. On iOS an enclosing scroll view cancels them. */
+  scrollable?: boolean;
   children?: ReactNode;
 }
 
 /** Shows while it is rendered. Its children render outside the screen, so hooks that need one belong in the caller. */
-export function Dialog({ title, onClose, buttons, children }: Props): ReactNode {
+export function Dialog({ title, onClose, buttons, scrollable = true, children }: Props): ReactNode {
   const colors = useColors();
   const focused = useScreenFocused();
   if (!focused) return null;
   return (
-    <Portal>
+    <ModalPortal>
       <SafeAreaView style={[styles.fill, { backgroundColor: colors.scrim }]}>
         <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
         <KeyboardClear style={styles.frame}>
           <Panel title={title} onClose={onClose}>
-            <ScrollView tabIndex={0} keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-              {children}
-            </ScrollView>
+            {scrollable ? (
+              <ScrollView tabIndex={0} keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+                {children}
+              </ScrollView>
+            ) : (
+              <View style={[styles.content, styles.shrink]}>{children}</View>
+            )}
             {buttons ? (
               <Row wrap style={styles.buttons}>
                 {buttons}
@@ -41,7 +47,7 @@ export function Dialog({ title, onClose, buttons, children }: Props): ReactNode 
           </Panel>
         </KeyboardClear>
       </SafeAreaView>
-    </Portal>
+    </ModalPortal>
   );
 }
 
@@ -88,6 +94,7 @@ function Panel({ title, onClose, children }: Props): ReactNode {
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
+  shrink: { flexShrink: 1 },
   frame: { flex: 1, alignItems: "center", justifyContent: "center", margin: SPACE.sm, pointerEvents: "box-none" },
   panel: { width: "100%", maxWidth: 460, outlineStyle: "solid", flexShrink: 1, borderRadius: RADIUS, outlineWidth: 0 },
   heading: { padding: SPACE.xs, paddingLeft: SPACE.lg },

@@ -1,6 +1,7 @@
-import type { ReactNode } from "react";
+import { useEffect, type ReactNode } from "react";
 import { useFormState, type FieldValues } from "react-hook-form";
 import { useTranslation } from "react-i18next";
+import { AccessibilityInfo } from "react-native";
 import type { AppForm } from "../../hooks/form/use-app-form";
 import { describeError } from "../../i18n/describe";
 import { AppText } from "./app-text";
@@ -24,10 +25,18 @@ export function FormSubmit<Values extends FieldValues, Valid>({
   wordFailure,
 }: SubmitProps<Values, Valid>): ReactNode {
   const { t } = useTranslation();
-  const { isSubmitting } = useFormState({ control: form.control });
+  const { isSubmitting, errors, submitCount } = useFormState({ control: form.control });
+  const failureMessage = form.failure ? (wordFailure?.(form.failure) ?? describeError(form.failure)) : undefined;
+  const announcement = Object.keys(errors).length > 0 ? t("common.checkFields") : failureMessage;
+
+  // VoiceOver and TalkBack do not announce role="alert". `submitCount` repeats the announcement for each attempt.
+  useEffect(() => {
+    if (announcement) AccessibilityInfo.announceForAccessibility(announcement);
+  }, [announcement, submitCount]);
+
   return (
     <>
-      {form.failure ? <Note tone="danger" text={wordFailure?.(form.failure) ?? describeError(form.failure)} /> : null}
+      {failureMessage ? <Note tone="danger" text={failureMessage} /> : null}
       <Button
         label={submitLabel ?? t("common.save")}
         disabled={submitDisabled}

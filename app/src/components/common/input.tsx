@@ -1,6 +1,7 @@
 import { useState, type ReactNode, type Ref } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, TextInput, View, type TextInputProps } from "react-native";
+import { useTheme } from "react-native-paper";
 import { RADIUS, SPACE, TARGET, TYPE } from "../../constants/theme";
 import { useColors } from "../../hooks/common/use-colors";
 import { Icon } from "./icon";
@@ -11,6 +12,7 @@ export type InputProps = TextInputProps & { label: string; error?: boolean; ref?
 /** A bare text box. `label` is its accessible name; a field shows it too. */
 export function Input({ label, error, style, ...props }: InputProps): ReactNode {
   const colors = useColors();
+  const { dark } = useTheme();
   const [focused, setFocused] = useState(false);
   const calm = focused ? colors.primary : colors.outline;
   const edge = error ? colors.danger : calm;
@@ -19,6 +21,7 @@ export function Input({ label, error, style, ...props }: InputProps): ReactNode 
       aria-label={label}
       placeholderTextColor={colors.muted}
       cursorColor={colors.primary}
+      keyboardAppearance={dark ? "dark" : "light"}
       {...props}
       onFocus={(event) => {
         setFocused(true);

@@ -2,16 +2,23 @@ import type { PropsWithChildren, ReactNode } from "react";
 import type { ScrollViewProps, ViewProps } from "react-native";
 import { KeyboardAvoidingView, KeyboardAwareScrollView, KeyboardProvider } from "react-native-keyboard-controller";
 
-/** Room below the focused field for its message and the button that follows it. */
-const CLEARANCE = 120;
+/** Fits a validation message and a button below the focused input. */
+const MIN_BOTTOM_OFFSET = 120;
+const VALIDATION_MESSAGE_HEIGHT = 56;
+
+export interface KeyboardScrollProps extends ScrollViewProps {
+  /** The height of a footer between the scroll view and the keyboard. */
+  footerHeight?: number;
+}
 
 export function KeyboardRoot({ children }: PropsWithChildren): ReactNode {
   return <KeyboardProvider>{children}</KeyboardProvider>;
 }
 
 /** Scrolls the focused field above the keyboard. */
-export function KeyboardScroll(props: ScrollViewProps): ReactNode {
-  return <KeyboardAwareScrollView bottomOffset={CLEARANCE} keyboardShouldPersistTaps="handled" {...props} />;
+export function KeyboardScroll({ footerHeight = 0, ...props }: KeyboardScrollProps): ReactNode {
+  const bottomOffset = Math.max(MIN_BOTTOM_OFFSET, footerHeight + VALIDATION_MESSAGE_HEIGHT);
+  return <KeyboardAwareScrollView bottomOffset={bottomOffset} keyboardShouldPersistTaps="handled" {...props} />;
 }
 
 /** Ends above the keyboard, so that a footer stays in sight. */

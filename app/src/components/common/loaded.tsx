@@ -15,7 +15,7 @@ export function Skeleton(): ReactNode {
   const { t } = useTranslation();
   const colors = useColors();
   return (
-    <Column role="progressbar" aria-label={t("common.loading")}>
+    <Column accessible role="progressbar" aria-label={t("common.loading")}>
       {(["70%", "50%", "60%"] as const).map((width) => (
         <Card key={width} padding="lg">
           <View style={[styles.line, { width, backgroundColor: colors.field }]} />

@@ -8,6 +8,7 @@ export function Progress({ fraction, label }: { fraction: number; label: string 
   const percent = Math.round(Math.min(fraction, 1) * 100);
   return (
     <View
+      accessible
       role="progressbar"
       aria-label={label}
       aria-valuemin={0}

@@ -1,5 +1,5 @@
 import { useNavigationState, useRoute } from "@react-navigation/native";
-import { createContext, use, useEffect, type ReactNode } from "react";
+import { createContext, use, useEffect, useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { Platform, StyleSheet, View, type ViewStyle } from "react-native";
 import { COLUMN, SPACE } from "../../constants/theme";
@@ -39,6 +39,7 @@ export function Screen({ title, actions, footer, width, fill, children }: Screen
   const isFirst = useNavigationState((state) => state.routes[0]?.key === key);
   const homeBar = use(HomeBarContext);
   const focused = useScreenFocused();
+  const [footerHeight, setFooterHeight] = useState(0);
 
   useEffect(() => {
     if (focused && Platform.OS === "web") document.title = `${title} · Waidkreis`;
@@ -63,12 +64,17 @@ export function Screen({ title, actions, footer, width, fill, children }: Screen
         {fill ? (
           children
         ) : (
-          <KeyboardScroll contentContainerStyle={[columnStyle(width), styles.content]}>{children}</KeyboardScroll>
+          <KeyboardScroll footerHeight={footerHeight} contentContainerStyle={[columnStyle(width), styles.content]}>
+            {children}
+          </KeyboardScroll>
         )}
         {focused && <RemarkBar />}
       </View>
       {footer ? (
-        <View style={[styles.footer, { borderColor: colors.hairline }]}>
+        <View
+          onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
+          style={[styles.footer, { borderColor: colors.hairline }]}
+        >
           <Column gap="sm" style={columnStyle(width)}>
             {footer}
           </Column>

@@ -38,7 +38,7 @@ export function ExpandableMap({ scene, height, title }: Props & { title: string 
     <MapPanel gap="none" padding="none">
       <MapPreview scene={scene} height={height} onPress={() => setExpanded(true)} />
       {isExpanded && (
-        <Dialog title={title} onClose={() => setExpanded(false)}>
+        <Dialog title={title} scrollable={false} onClose={() => setExpanded(false)}>
           <View style={[styles.expanded, { height: windowHeight * DIALOG_HEIGHT_RATIO }]}>
             <MapCanvas {...scene} />
           </View>
@@ -50,5 +50,5 @@ export function ExpandableMap({ scene, height, title }: Props & { title: string 
 
 const styles = StyleSheet.create({
   cover: { justifyContent: "flex-start", alignItems: "flex-end", padding: SPACE.sm },
-  expanded: { margin: -SPACE.lg, marginTop: 0 },
+  expanded: { flexShrink: 1, margin: -SPACE.lg, marginTop: 0 },
 });

@@ -42,10 +42,11 @@ export function PlaceDialog({ title, place, onPick, onClose, ...look }: Props): 
     <Dialog
       title={title}
       onClose={onClose}
+      scrollable={false}
       buttons={onPick && <Button grow label={t("map.place.accept")} disabled={!picked} onPress={accept} />}
     >
       {onPick && <AppText variant="small">{t("map.place.tapHint")}</AppText>}
-      <View style={{ height: Math.max(240, height - ROOM_AROUND_MAP), marginHorizontal: -SPACE.lg }}>
+      <View style={{ height: Math.max(240, height - ROOM_AROUND_MAP), flexShrink: 1, marginHorizontal: -SPACE.lg }}>
         <MapCanvas {...scene} pins={pins} startsAtUser={!place} onPress={pick} onPinPress={pick} onGoTo={pick} />
         <RemarkBar />
       </View>

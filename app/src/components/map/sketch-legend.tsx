@@ -13,7 +13,7 @@ export function NorthArrow(): ReactNode {
   const { t } = useTranslation();
   const { panel, hairline, attention, quiet } = useColors();
   return (
-    <View role="img" aria-label={t("map.north")} style={styles.inert}>
+    <View accessible role="img" aria-label={t("map.north")} style={styles.inert}>
       <Svg width={TARGET} height={TARGET} viewBox="0 0 48 48">
         <Circle cx={24} cy={24} r={23} fill={panel} stroke={hairline} />
         <G fill="none" strokeWidth={1.4} strokeLinejoin="round" strokeLinecap="round">
@@ -34,6 +34,7 @@ export function ScaleBar({ camera }: { camera: Camera }): ReactNode {
   const distance = writeDistance(metres, useFormat());
   return (
     <View
+      accessible
       role="img"
       aria-label={t("map.scale", { distance })}
       style={[styles.inert, styles.scale, { backgroundColor: panel }]}

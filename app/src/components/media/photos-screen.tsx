@@ -2,7 +2,6 @@ import { StatusBar } from "expo-status-bar";
 import { useEffect, useEffectEvent, useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { Platform, StyleSheet, View } from "react-native";
-import { Portal } from "react-native-paper";
 import { SafeAreaView } from "react-native-safe-area-context";
 import { PALETTES, SPACE } from "../../constants/theme";
 import { useShareAction } from "../../hooks/media/use-share-action";
@@ -11,6 +10,7 @@ import { useScreenFocused } from "../../hooks/routing/use-screen-focused";
 import { AppText } from "../common/app-text";
 import { IconButton } from "../common/icon-button";
 import { Row } from "../common/layout";
+import { ModalPortal } from "../common/modal-portal";
 import { RemarkBar } from "../common/remark-bar";
 import { ZoomablePicture } from "./zoomable-picture";
 
@@ -41,7 +41,7 @@ export function PhotosScreen({ id, keys = id }: { id: string; keys?: string }): 
 
   if (!focused) return null;
   return (
-    <Portal>
+    <ModalPortal>
       <StatusBar style="light" />
       <SafeAreaView role="main" accessibilityViewIsModal style={styles.window}>
         <Row style={styles.header}>
@@ -74,7 +74,7 @@ export function PhotosScreen({ id, keys = id }: { id: string; keys?: string }): 
           <RemarkBar />
         </View>
       </SafeAreaView>
-    </Portal>
+    </ModalPortal>
   );
 }
 

@@ -59,7 +59,7 @@ export function InviteScreen(): ReactNode {
           <AppText variant="figure" selectable center>
             {code}
           </AppText>
-          <View role="img" aria-label={t("members.invite.qrCode")}>
+          <View accessible role="img" aria-label={t("members.invite.qrCode")}>
             <QRCode value={link} size={200} quietZone={SPACE.lg} />
           </View>
           <AppText variant="small" center>

@@ -6,6 +6,7 @@ import { nameForType, safeFileName } from "../file-names";
 test.each([
   ["Jagdzeiten 2026/27", "application/pdf", "Jagdzeiten 2026-27.pdf"],
   ["Protokoll vom 3.4.2027", "application/pdf", "Protokoll vom 3.4.2027.pdf"],
+  ["Satzung [Entwurf] 10^4", "application/pdf", "Satzung (Entwurf) 10-4.pdf"],
   ["Satzung.PDF", "application/pdf", "Satzung.pdf"],
   ["IMG_1.HEIC", "image/jpeg", "IMG_1.jpg"],
   ["../Förderung: 50 %?", "image/png", "-Förderung- 50 --.png"],

@@ -59,6 +59,7 @@ export function CourseChart({ season, course }: { season: string; course: Course
   return (
     <>
       <View
+        accessible
         role="img"
         aria-label={t("harvest.course.title")}
         style={{ height: HEIGHT }}

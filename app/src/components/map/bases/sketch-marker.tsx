@@ -29,7 +29,7 @@ export const SketchMarker = memo(function SketchMarker({ x, y, onPress, ...pin }
     );
   }
   return (
-    <View role="img" aria-label={pin.label} style={[styles.marker, styles.inert, place]}>
+    <View accessible role="img" aria-label={pin.label} style={[styles.marker, styles.inert, place]}>
       {face}
     </View>
   );
