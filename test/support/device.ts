@@ -36,10 +36,16 @@ export async function deviceOf(
 }
 
 // The browser's own lines about a refused or failed request, and Playwright's about the worker.
-const NOT_THE_APP = /^Failed to load resource|blocked by Playwright/;
+const IGNORED_CONSOLE_MESSAGE = /^Failed to load resource|blocked by Playwright/;
+const EXTERNAL_URL = /^https?:\/\/(?!127\.0\.0\.1:)/;
 
-/** Collects what the app writes to the console, and what it throws. */
-export function watchConsole(context: BrowserContext, complaints: string[]): void {
-  context.on("weberror", (error) => complaints.push(error.error().stack ?? String(error.error())));
-  context.on("console", (line) => NOT_THE_APP.test(line.text()) || complaints.push(line.text()));
+/** Appends the app's console output, uncaught errors and requests to external hosts to `errors`. */
+export function watchConsole(context: BrowserContext, errors: string[]): void {
+  context.on("weberror", (error) => errors.push(error.error().stack ?? String(error.error())));
+  context.on("console", (message) => {
+    if (!IGNORED_CONSOLE_MESSAGE.test(message.text())) errors.push(message.text());
+  });
+  context.on("request", (request) => {
+    if (EXTERNAL_URL.test(request.url())) errors.push(`Unexpected external request: ${request.url()}`);
+  });
 }

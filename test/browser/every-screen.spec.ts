@@ -1,0 +1,71 @@
+import { deviceOf, watchConsole } from "../support/device";
+import { visitorOf } from "../tour/stop";
+import { stops } from "../tour/stops";
+import { expect, test } from "./fixtures";
+import { auditScreens } from "./screen-audit";
+
+const NARROW_VIEWPORT = { width: 320, height: 700 };
+const BATCH_SIZE = 20;
+
+/** Splits the stops into batches of one role each, which run in parallel. */
+function createBatches() {
+  const batches = [];
+  for (const role of new Set(stops.map((stop) => stop.as))) {
+    const remaining = stops.filter((stop) => stop.as === role);
+    while (remaining.length > 0) batches.push(remaining.splice(0, BATCH_SIZE));
+  }
+  return batches;
+}
+
+test("the audit reports a control that breaks each check", async ({ server, visit }) => {
+  const page = await visit((await server.foundGroup()).admin, "about:blank", { viewport: NARROW_VIEWPORT });
+  const html = '<button aria-checked="maybe" style="position: relative; left: 400px; height: 20px">NaN</button>';
+  const insertControl = () =>
+    page.getByRole("textbox").evaluate((input, markup) => input.insertAdjacentHTML("afterend", markup), html);
+
+  const findings = await auditScreens(page, [{ name: "broken", path: "/more/settings/name", act: insertControl }]);
+
+  expect(new Set(findings.map(({ check }) => check))).toEqual(
+    new Set(["axeViolations", "overflowingElements", "undersizedControls", "unresolvedValues"]),
+  );
+});
+
+for (const batch of createBatches()) {
+  test.describe(`as ${batch[0].as}, from ${batch[0].name} to ${batch.at(-1).name}`, () => {
+    test.describe.configure({ mode: "default" });
+    const consoleErrors = [];
+    let findings;
+
+    test.beforeAll(async ({ browser, server, demo }) => {
+      const user = await visitorOf(batch[0], demo);
+      const context = await deviceOf(browser, server.origin, user, { viewport: NARROW_VIEWPORT });
+      watchConsole(context, consoleErrors);
+      findings = await auditScreens(await context.newPage(), batch, demo);
+      await context.close();
+    });
+
+    function getFindings(checkName) {
+      return findings.filter(({ check }) => check === checkName).map(({ screen, detail }) => `${screen}: ${detail}`);
+    }
+
+    test("axe finds no serious or critical violation", () => {
+      expect(getFindings("axeViolations")).toEqual([]);
+    });
+
+    test("nothing overflows a 320 dp viewport horizontally", () => {
+      expect(getFindings("overflowingElements")).toEqual([]);
+    });
+
+    test("every control is a 48 dp touch target", () => {
+      expect(getFindings("undersizedControls")).toEqual([]);
+    });
+
+    test("no text shows an unresolved value", () => {
+      expect(getFindings("unresolvedValues")).toEqual([]);
+    });
+
+    test("the console stays clean", () => {
+      expect(consoleErrors).toEqual([]);
+    });
+  });
+}
