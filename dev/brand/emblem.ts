@@ -1,4 +1,4 @@
-export const FIR = "#1F4D36";
+const FIR = "#1F4D36";
 const SAND = "#EBE0C9";
 
 // The right half of a stag's head; the left is its mirror image.

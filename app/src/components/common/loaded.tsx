@@ -11,7 +11,7 @@ import { Card } from "./card";
 import { EmptyState } from "./empty-state";
 import { Column } from "./layout";
 
-export function Skeleton(): ReactNode {
+function Skeleton(): ReactNode {
   const { t } = useTranslation();
   const colors = useColors();
   return (

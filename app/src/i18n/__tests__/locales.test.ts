@@ -1,16 +1,11 @@
 import { refusals } from "@waidkreis/contracts/routes/refusals";
 import { de } from "../locales/de";
 import { en } from "../locales/en";
-
-function flat(tree, prefix = "") {
-  return Object.entries(tree).flatMap(([key, value]) =>
-    typeof value === "string" ? [[prefix + key, value]] : flat(value, `${prefix}${key}.`),
-  );
-}
+import { flattenLocale } from "./flatten-locale";
 
 // A singular may spell its count out.
 const placeholders = (locale) =>
-  Object.fromEntries(flat(locale).map(([key, text]) => [key, new Set(text.match(/{{(?!count)\w+/g))]));
+  Object.fromEntries(flattenLocale(locale).map(([key, text]) => [key, new Set(text.match(/{{(?!count)\w+/g))]));
 
 test("German and English have the same keys, with the same placeholders", () => {
   expect(placeholders(en)).toEqual(placeholders(de));
@@ -27,7 +22,7 @@ test.each(["refusals", "validation"])("no two features word the same key under %
 
 test("the German uses none of the words by which hunters know an outsider", () => {
   expect(
-    flat(de).filter(([, text]) =>
+    flattenLocale(de).filter(([, text]) =>
       /Territorium|Versteck|Fütterung|Ernte|erschossen|Wolfsabschuss|Saison|Jagdgenossenschaft/.test(text),
     ),
   ).toEqual([]);
