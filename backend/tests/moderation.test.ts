@@ -41,6 +41,16 @@ describe("hiding", () => {
     expect(await idsOn(reader)).toEqual([post.id]);
   });
 
+  test("the hidden list omits a post that has gone back to pending", async () => {
+    const { admin, author, reader } = await boardTeam(server);
+    const post = await write(author, OPPORTUNITY);
+    const [entry] = (await admin.call(boardRoutes.register)).items;
+    await admin.call(boardRoutes.decideEntry, on(entry, { approved: true }));
+    await reader.call(moderationRoutes.hidePost, on(post));
+    await admin.call(boardRoutes.decideEntry, on(entry, { approved: false }));
+    expect((await reader.call(moderationRoutes.hidden)).posts).toEqual([]);
+  });
+
   test("hiding an author hides their named posts and pushes, and leaves their anonymous ones", async () => {
     const { author, reader } = await boardTeam(server);
     const anonymous = await write(author, { kind: "experience", body: "Vorbeigeschossen.", anonymous: true });

@@ -10,6 +10,7 @@ import { groupController } from "./group-controller";
 import { harvestController } from "./harvest-controller";
 import { huntController } from "./hunt-controller";
 import { importController } from "./import-controller";
+import { mailStopController } from "./mail-stop-controller";
 import { mediaController } from "./media-controller";
 import { memberController } from "./member-controller";
 import { moderationController } from "./moderation-controller";
@@ -31,6 +32,7 @@ export const controllers: Controller[] = [
   harvestController,
   huntController,
   importController,
+  mailStopController,
   mediaController,
   memberController,
   moderationController,

@@ -1,9 +1,11 @@
 import type { Hidden } from "@waidkreis/contracts/schemas/moderation";
 import { and, desc, eq, sql } from "drizzle-orm";
+import type { Actor } from "../../core/context";
 import { prepared, type Executor } from "../database";
 import { users } from "../schema/accounts";
 import { boardPosts } from "../schema/board";
 import { hiddenAuthors, hiddenPosts } from "../schema/moderation";
+import { readable } from "./post-repository";
 
 const TABLES = { post: hiddenPosts, author: hiddenAuthors };
 type Hideable = keyof typeof TABLES;
@@ -23,13 +25,16 @@ const postsHiddenBy = prepared((db) =>
     .select({ id: boardPosts.id, kind: boardPosts.kind, title: boardPosts.title, createdAt: boardPosts.createdAt })
     .from(hiddenPosts)
     .innerJoin(boardPosts, eq(boardPosts.id, hiddenPosts.targetId))
-    .where(eq(hiddenPosts.userId, sql.placeholder("userId")))
+    .where(and(eq(hiddenPosts.userId, sql.placeholder("viewerId")), readable))
     .orderBy(desc(boardPosts.createdAt), boardPosts.id)
     .prepare("posts_hidden_by"),
 );
 
-export async function listHidden(db: Executor, userId: string): Promise<Hidden> {
-  return { authors: await authorsHiddenBy(db).execute({ userId }), posts: await postsHiddenBy(db).execute({ userId }) };
+export async function listHidden(db: Executor, { id, groupId, role }: Actor): Promise<Hidden> {
+  return {
+    authors: await authorsHiddenBy(db).execute({ userId: id }),
+    posts: await postsHiddenBy(db).execute({ viewerId: id, groupId, isAdmin: role === "admin" }),
+  };
 }
 
 export async function hide(db: Executor, what: Hideable, userId: string, targetId: string): Promise<void> {

@@ -18,7 +18,8 @@ export const postRecords = groupRecords(boardPosts);
 
 const viewerId = sql.placeholder("viewerId");
 
-const readable = and(
+/** Matches the posts that a viewer may read. Needs the placeholders `groupId`, `viewerId` and `isAdmin`. */
+export const readable = and(
   eq(boardPosts.groupId, sql.placeholder("groupId")),
   or(eq(boardPosts.status, "published"), eq(boardPosts.authorId, viewerId), sql`${sql.placeholder("isAdmin")}`),
 );
