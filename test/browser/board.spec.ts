@@ -65,9 +65,10 @@ test("acceptance check 10: an opportunity stays pending until an admin approves 
   const page = await visit(author, "/board?kind=opportunity");
   await button(page, "Kostenlos eintragen").click();
   await expect(shown(page, "Dein Eintrag wartet auf Freischaltung")).toBeVisible();
-  await button(page, "Jagdgelegenheit eintragen").click();
+  await button(page, "Bieten oder suchen").click();
   await field(page, "Überschrift").fill("Bockjagd im Mai");
   await button(page, "Veröffentlichen").click();
+  await answer(page, "Ohne Kontakt veröffentlichen");
   await expect(button(page, /^Bockjagd im Mai/)).toHaveText([/Wartet auf Freischaltung/]);
   expect(await postsOf(reader)).toEqual([]);
 
@@ -114,6 +115,16 @@ test("venison takes numbers with a comma, is edited in the same form, and can be
   await button(page, "Ist erledigt").click();
   await expect(button(page, /39200-14/)).toBeHidden();
   expect(await postsOf(author)).toMatchObject([{ weightKg: 2.5, pricePerKg: 18.5, contactEmail: "", done: true }]);
+});
+
+test("an offer without contact details prompts for them and focuses the phone field", async ({ server, visit }) => {
+  const { admin } = await server.foundGroup();
+  const page = await visit(admin, "/board/entries/new?kind=sale");
+  await field(page, "Überschrift").fill("Ansitzsack");
+  await button(page, "Veröffentlichen").click();
+  await answer(page, "Kontakt eintragen");
+  await expect(field(page, "Telefon")).toBeFocused();
+  expect(await postsOf(admin)).toEqual([]);
 });
 
 test("a member reports a post, hides its author and shows them again, and an admin removes it", async ({

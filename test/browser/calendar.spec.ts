@@ -20,7 +20,7 @@ test("an admin abroad plans, exports, changes and deletes an event in the group'
   await button(page, /Jägerball.*4\. Juli 2099 · 19:30–02:00/).click();
 
   const download = page.waitForEvent("download");
-  await button(page, "In Kalender").click();
+  await button(page, "In meinen Kalender").click();
   const file = await readFile(await (await download).path(), "utf8");
   expect(file).toContain("DTSTART:20990704T173000Z\r\nDTEND:20990705T000000Z\r\nSUMMARY:Jägerball");
 
@@ -98,7 +98,7 @@ test("calendar and contacts read offline unopened, and a reply waits for the sig
 test("a member makes a calendar address and replaces it", async ({ server, visit }) => {
   const page = await visit(await (await server.foundGroup()).addMember(), "/calendar");
   await button(page, "Abonnieren").click();
-  await button(page, "Adresse erstellen").click();
+  await button(page, "Abo einrichten").click();
   const address = shown(page, /events\.ics$/);
   const first = await address.innerText();
   await button(page, "Ersetzen").click();

@@ -54,8 +54,24 @@ test("of two changes to a contact made offline, the second does not undo the fir
     await field(page, name).fill(value);
     await button(page, "Speichern").click();
   }
-  await expect(shown(page, "Wartet auf Versand")).toHaveCount(2);
+  await expect(shown(page, "Wartet auf Versand")).toHaveCount(1);
   await page.context().setOffline(false);
   await expect(shown(page, "Tag und Nacht")).toBeVisible();
   await expect(button(page, "0171 3920014 anrufen")).toBeVisible();
+});
+
+test("a form filled from a stale copy keeps a change that was made on another device", async ({ server, visit }) => {
+  const { admin } = await server.foundGroup();
+  const { id } = await admin.call(contactRoutes.create, { body: { name: "Bernd Köhler" } });
+  const page = await visit(admin, "/more/contacts");
+  await expect(shown(page, "Bernd Köhler")).toBeVisible();
+  await admin.call(contactRoutes.update, { params: { id }, body: { note: "Tag und Nacht" } });
+
+  await Promise.all([page.waitForResponse(`**/api/contacts/${id}`), button(page, "Bernd Köhler bearbeiten").click()]);
+  await field(page, "Telefon").fill("0171 3920014");
+  await button(page, "Speichern").click();
+
+  await expect
+    .poll(() => admin.call(contactRoutes.get, { params: { id } }))
+    .toMatchObject({ phone: "0171 3920014", note: "Tag und Nacht" });
 });

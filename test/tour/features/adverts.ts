@@ -9,6 +9,11 @@ export default [
     path: async ({ advertiser }) => `/adverts/${(await advertiser.call(advertRoutes.list)).items[0]?.id}`,
   },
   { name: "adverts-form", as: "advertiser", path: "/adverts/edit" },
+  {
+    name: "adverts-edit",
+    as: "advertiser",
+    path: async ({ advertiser }) => `/adverts/edit?id=${(await advertiser.call(advertRoutes.list)).items[0]?.id}`,
+  },
   { name: "adverts-reviews", as: "admin", path: "/more/advert-reviews" },
   { name: "adverts-reviews-empty", as: "founder", path: "/more/advert-reviews" },
 ] satisfies Stop[];

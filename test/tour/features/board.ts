@@ -14,6 +14,22 @@ export default [
   ]),
   { name: "board-empty", as: "founder", path: "/board" },
   { name: "board-edit", as: "member", path: newest("sale", (id) => `/board/entries/${id}/edit`) },
+  {
+    name: "board-no-contact",
+    as: "member",
+    path: "/board/entries/new?kind=sale",
+    async act(page) {
+      await page.getByRole("textbox", { name: /^(Überschrift|Title)$/ }).fill("Ansitzsack");
+      await page.getByRole("button", { name: /^(Veröffentlichen|Publish)$/ }).click();
+      await page.getByRole("dialog").waitFor();
+    },
+  },
+  {
+    name: "board-remove",
+    as: "admin",
+    path: newest("wanted"),
+    act: (page) => page.getByRole("button", { name: /^(Entfernen|Remove)$/ }).click(),
+  },
   { name: "board-reels", as: "member", path: newest("reel", (id) => `/board/reels/${id}`) },
   { name: "board-register", as: "admin", path: "/board/register" },
   { name: "moderation-complaint", as: "member", path: newest("wanted", (id) => `/board/complaints/new?postId=${id}`) },

@@ -15,6 +15,12 @@ export default [
     path: "/calendar",
     act: (page) => page.getByRole("radio", { name: /^(Monat|Month)$/ }).click(),
   },
+  {
+    name: "calendar-past",
+    as: "member",
+    path: "/calendar",
+    act: (page) => page.getByRole("button", { name: /^(Frühere|Past)$/ }).click(),
+  },
   { name: "calendar-empty", as: "founder", path: "/calendar" },
   { name: "calendar-event", as: "member", path: async (demo) => `/calendar/events/${await drivenHunt(demo)}` },
   { name: "calendar-event-admin", as: "admin", path: async (demo) => `/calendar/events/${await drivenHunt(demo)}` },

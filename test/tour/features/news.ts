@@ -1,3 +1,4 @@
+import { expect } from "@playwright/test";
 import { newsRoutes } from "@waidkreis/contracts/routes/news";
 import type { MediaKind } from "@waidkreis/contracts/schemas/media";
 import type { Demo } from "@waidkreis/dev/demo/demo";
@@ -13,6 +14,21 @@ function toPostWith(wanted: MediaKind, path: string): Stop["path"] {
 export default [
   { name: "news-feed", as: "member", path: "/news" },
   { name: "news-feed-admin", as: "admin", path: "/news" },
+  {
+    name: "news-feed-advert",
+    as: "member",
+    path: "/news",
+    async act(page) {
+      const complaintButton = page.getByRole("button", { name: /^(Anzeige beanstanden|Report advert)$/ });
+      await page.getByRole("main").hover();
+      // The list is virtualised, so the advert is rendered only once it is near the viewport.
+      await expect(async () => {
+        await page.mouse.wheel(0, 600);
+        await expect(complaintButton).toBeAttached({ timeout: 200 });
+      }).toPass({ intervals: [0], timeout: 15_000 });
+      await complaintButton.evaluate((element) => element.scrollIntoView({ block: "center" }));
+    },
+  },
   { name: "news-empty", as: "founder", path: "/news" },
   { name: "news-post", as: "member", path: toPostWith("pdf", "/news/posts/") },
   { name: "news-post-video", as: "admin", path: toPostWith("video", "/news/posts/") },

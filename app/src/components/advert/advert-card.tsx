@@ -1,8 +1,9 @@
 import type { AdvertReview } from "@waidkreis/contracts/schemas/adverts";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native";
-import { SPACE, TARGET } from "../../constants/theme";
+import { StyleSheet, View } from "react-native";
+import { RADIUS, SPACE, TARGET } from "../../constants/theme";
+import { useDesk } from "../../hooks/common/use-desk";
 import { useFormat } from "../../hooks/common/use-format";
 import type { Attachment } from "../../services/attachment";
 import { dotted } from "../../utils/format";
@@ -26,6 +27,7 @@ interface Props {
 export function AdvertCard({ advert, picture, action, children }: Props): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
+  const isWide = useDesk();
   const { title, body, advertiserName, distanceKm } = advert;
   const shown = picture ?? advert.imageKey;
   const distance = distanceKm !== undefined && `${format.number(Math.max(distanceKm, 1), 0)}\u00a0km`;
@@ -40,12 +42,14 @@ export function AdvertCard({ advert, picture, action, children }: Props): ReactN
         </AppText>
         {action}
       </Row>
-      {shown ? <Picture of={shown} style={styles.picture} /> : null}
-      <Column gap="sm" style={styles.words}>
-        <AppText variant="heading">{title}</AppText>
-        {body ? <LinkedText text={body} /> : null}
-        {children}
-      </Column>
+      <View style={isWide && styles.horizontal}>
+        {shown ? <Picture of={shown} style={[styles.picture, isWide && styles.pictureBeside]} /> : null}
+        <Column gap="sm" grow={isWide} style={styles.content}>
+          <AppText variant="heading">{title}</AppText>
+          {body ? <LinkedText text={body} /> : null}
+          {children}
+        </Column>
+      </View>
     </Card>
   );
 }
@@ -53,5 +57,7 @@ export function AdvertCard({ advert, picture, action, children }: Props): ReactN
 const styles = StyleSheet.create({
   sender: { minHeight: TARGET, paddingLeft: SPACE.md, paddingRight: SPACE.xs },
   picture: { aspectRatio: 16 / 9, marginBottom: SPACE.md },
-  words: { padding: SPACE.md, paddingTop: 0 },
+  pictureBeside: { width: "40%", marginLeft: SPACE.md, borderRadius: RADIUS },
+  horizontal: { flexDirection: "row", alignItems: "flex-start" },
+  content: { padding: SPACE.md, paddingTop: 0 },
 });

@@ -41,7 +41,12 @@ export function AdvertReviewCard({ advert }: { advert: AdvertReview }): ReactNod
       ) : (
         <Row wrap>
           {approved !== false && (
-            <Button grow look="danger" icon="close" label={t("adverts.review.reject")} onPress={() => decide(false)} />
+            <Button
+              grow
+              look={approved ? "danger" : "quiet"}
+              label={t("adverts.review.reject")}
+              onPress={() => decide(false)}
+            />
           )}
           {!approved && (
             <Button

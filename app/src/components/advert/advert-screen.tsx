@@ -7,6 +7,7 @@ import { useFormat } from "../../hooks/common/use-format";
 import { deleteRecord } from "../../hooks/data/record-writes";
 import { useRecord } from "../../hooks/data/use-read";
 import { sendOrQueue } from "../../hooks/data/write";
+import { useOpenRecordForm } from "../../hooks/outbox/use-open-record-form";
 import { useQueued } from "../../hooks/outbox/use-queued";
 import { useNavigate } from "../../hooks/routing/use-navigate";
 import { subjectOf } from "../../services/outbox/outbox-item";
@@ -53,7 +54,8 @@ export function AdvertScreen({ id }: { id: string }): ReactNode {
 
 function AdvertDetail({ advert }: { advert: Advert }): ReactNode {
   const { t } = useTranslation();
-  const { open, back } = useNavigate();
+  const { back } = useNavigate();
+  const openRecordForm = useOpenRecordForm();
   const format = useFormat();
   const { status, ...look } = standingOf(advert, format.today());
   const { id, title } = advert;
@@ -68,7 +70,7 @@ function AdvertDetail({ advert }: { advert: Advert }): ReactNode {
       <Note {...look} title={t(`adverts.status.${status}`)} text={t(`adverts.statusHint.${status}`)} />
       <ActionStrip
         actions={[
-          { icon: "pencil-outline", label: t("common.edit"), onPress: () => open("AdvertForm", { id }) },
+          { icon: "pencil-outline", label: t("common.edit"), onPress: () => openRecordForm("AdvertForm", id) },
           !["draft", "ended"].includes(status) && {
             icon: "undo-variant",
             label: t("adverts.withdraw"),

@@ -3,7 +3,7 @@ import type { Post } from "@waidkreis/contracts/schemas/board";
 import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { usePostActions } from "../../hooks/board/use-post-actions";
-import { useQueuedChanges } from "../../hooks/board/use-posts";
+import { useOpenRecordForm } from "../../hooks/outbox/use-open-record-form";
 import { useNavigate } from "../../hooks/routing/use-navigate";
 import { useMay } from "../../hooks/session/use-user";
 import { ActionStrip } from "../common/action-strip";
@@ -13,18 +13,16 @@ export function PostActions({ post }: { post: Post }): ReactNode {
   const { t } = useTranslation();
   const { open, back } = useNavigate();
   const { remove, removeLabel, toggleDone } = usePostActions(post);
+  const openRecordForm = useOpenRecordForm();
   const isAdmin = useMay("admin");
   const [hiding, setHiding] = useState(false);
   const { id, kind, mine, done } = post;
-  const unsentEdit = useQueuedChanges([post]).some(({ editor }) => editor);
-  // A second edit would start from the server's version, and so undo the one that still waits.
-  const edit = (): void => (unsentEdit ? open("Outbox") : open("EditPost", { id }));
 
   return (
     <>
       <ActionStrip
         actions={[
-          mine && { icon: "pencil-outline", label: t("common.edit"), onPress: edit },
+          mine && { icon: "pencil-outline", label: t("common.edit"), onPress: () => openRecordForm("EditPost", id) },
           mine &&
             kindHas(kind, "done") && {
               icon: done ? "restore" : "check-circle-outline",

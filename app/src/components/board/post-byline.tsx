@@ -11,10 +11,11 @@ import { StatusTag } from "../common/status";
 export function PostByline({ post, color }: { post: Post; color?: ColorName }): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
+  const nonBreakingDate = format.day(post.createdAt).replace(/ /g, "\u00a0");
   return (
     <>
       <AppText variant="small" color={color}>
-        {dotted(post.authorName ?? t("board.anonymousAuthor"), !post.sightedAt && format.day(post.createdAt))}
+        {dotted(post.authorName ?? t("board.anonymousAuthor"), !post.sightedAt && nonBreakingDate)}
       </AppText>
       {post.status === "pending" && <StatusTag tone="warning" icon="timer-sand" text={t("board.pending")} />}
       {post.done && <StatusTag tone="good" text={t("board.done")} />}

@@ -3,16 +3,18 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { POST_ICONS } from "../../constants/board";
-import { RADIUS, SPACE } from "../../constants/theme";
+import { RADIUS } from "../../constants/theme";
 import { usePostHeadline } from "../../hooks/board/use-post-headline";
 import { useFormat } from "../../hooks/common/use-format";
 import { useNavigate } from "../../hooks/routing/use-navigate";
+import { createExcerpt } from "../../utils/excerpt";
 import { dotted } from "../../utils/format";
 import { AppText } from "../common/app-text";
 import { Card } from "../common/card";
 import { Icon } from "../common/icon";
 import { Column, Row } from "../common/layout";
 import { Picture } from "../media/picture";
+import { PictureCard } from "../media/picture-card";
 import { KINDS } from "./kinds/kinds";
 import { PostByline } from "./post-byline";
 
@@ -23,35 +25,51 @@ export function PostCard({ post }: { post: Post }): ReactNode {
   const headline = usePostHeadline()(post);
   const { facts, pictureLed } = KINDS[post.kind];
   const summary = dotted(...(facts?.(post, t, format) ?? []).map(({ value }) => value));
-  const picture = post.videoId ?? post.mediaKeys[0];
+  const pictureKey = post.videoId ?? post.mediaKeys[0];
+  const openPost = (): void => open("Post", { id: post.id });
 
+  const heading = (
+    <Row align="flex-start">
+      <Icon name={POST_ICONS[post.kind]} color="primary" size={22} />
+      <AppText variant="strong" color={post.done ? "muted" : "ink"} numberOfLines={3} grow>
+        {headline}
+      </AppText>
+    </Row>
+  );
+  const details = (
+    <>
+      {summary ? (
+        <AppText variant="smallStrong" color="quiet">
+          {summary}
+        </AppText>
+      ) : null}
+      {post.body ? <AppText numberOfLines={pictureLed ? 3 : 2}>{createExcerpt(post.body)}</AppText> : null}
+      <PostByline post={post} />
+    </>
+  );
+
+  if (pictureLed) {
+    return (
+      <PictureCard picture={pictureKey && <Picture of={pictureKey} style={styles.cover} />} onPress={openPost}>
+        {heading}
+        {details}
+      </PictureCard>
+    );
+  }
   return (
-    <Card gap="none" padding="none" onPress={() => open("Post", { id: post.id })}>
-      {picture && pictureLed ? <Picture of={picture} style={styles.widePicture} /> : null}
-      <Row gap="md" align="flex-start" style={styles.content}>
+    <Card gap="xs" onPress={openPost}>
+      {heading}
+      <Row gap="md" align="flex-start">
         <Column gap="xs" grow>
-          <Row align="flex-start">
-            <Icon name={POST_ICONS[post.kind]} color="primary" size={22} />
-            <AppText variant="strong" color={post.done ? "muted" : "ink"} grow>
-              {headline}
-            </AppText>
-          </Row>
-          {summary ? (
-            <AppText variant="smallStrong" color="quiet">
-              {summary}
-            </AppText>
-          ) : null}
-          {post.body ? <AppText numberOfLines={pictureLed ? 3 : 2}>{post.body}</AppText> : null}
-          <PostByline post={post} />
+          {details}
         </Column>
-        {picture && !pictureLed ? <Picture of={picture} style={styles.smallPicture} /> : null}
+        {pictureKey ? <Picture of={pictureKey} style={styles.thumbnail} /> : null}
       </Row>
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  content: { padding: SPACE.md },
-  widePicture: { width: "100%", aspectRatio: 2 },
-  smallPicture: { width: 88, height: 88, borderRadius: RADIUS },
+  cover: { flex: 1 },
+  thumbnail: { width: 88, height: 88, borderRadius: RADIUS },
 });

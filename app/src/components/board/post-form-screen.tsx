@@ -22,7 +22,7 @@ function PostEditor({ kind, post }: { kind: PostKind; post: Post | undefined }):
   const { Fields } = KINDS[kind];
   return (
     <FormScreen
-      title={t(post ? "common.edit" : `board.kinds.${kind}.create`)}
+      title={t(post ? "board.edit" : `board.kinds.${kind}.create`)}
       submitLabel={t(post ? "common.save" : "board.publish")}
       form={form}
     >

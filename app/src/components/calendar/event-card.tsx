@@ -29,18 +29,28 @@ export function EventCard({ event, caption }: { event: GroupEvent; caption?: str
         <Column gap="xs" grow>
           {caption ? <AppText variant="label">{caption}</AppText> : null}
           <Column gap="none">
-            <AppText variant="strong">{event.title}</AppText>
-            <AppText variant="small" color="ink">
-              {whenOf(event, format, t)}
+            <AppText variant="strong" numberOfLines={3}>
+              {event.title}
             </AppText>
-            {event.place ? <AppText variant="small">{event.place}</AppText> : null}
+            <Row gap="none">
+              <Column gap="none" grow>
+                <AppText variant="small" color="ink">
+                  {whenOf(event, format, t)}
+                </AppText>
+                {event.place ? (
+                  <AppText variant="small" numberOfLines={2}>
+                    {event.place}
+                  </AppText>
+                ) : null}
+              </Column>
+              <Icon name="chevron-right" color="muted" />
+            </Row>
           </Column>
           <Row wrap>
             <ReplyTag event={event} />
             {event.replies.yes > 0 && <AppText variant="small">{turnoutOf(event, t)}</AppText>}
           </Row>
         </Column>
-        <Icon name="chevron-right" color="muted" />
       </Row>
     </Card>
   );

@@ -15,6 +15,7 @@ export function EventRepliesScreen({ id }: { id: string }): ReactNode {
   const { t } = useTranslation();
   const event = useRecord(eventRoutes, id).data;
   const read = useList(eventRoutes.replies, { params: { id } });
+  const unansweredCount = read.data?.filter(({ answer }) => answer === null).length ?? 0;
 
   const rows = [...replyAnswer.options, null].flatMap((answer) => {
     const members = read.data?.filter((member) => member.answer === answer) ?? [];
@@ -33,6 +34,7 @@ export function EventRepliesScreen({ id }: { id: string }): ReactNode {
           <Card fill="sand" gap="xs" padding="lg">
             <AppText>{event.title}</AppText>
             <AppText variant="title">{turnoutOf(event, t)}</AppText>
+            {unansweredCount > 0 && <AppText>{t("events.count.unanswered", { count: unansweredCount })}</AppText>}
           </Card>
         )
       }

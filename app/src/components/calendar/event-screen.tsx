@@ -6,6 +6,7 @@ import { addToDeviceCalendar } from "../../hooks/calendar/device-calendar";
 import { useFormat } from "../../hooks/common/use-format";
 import { deleteRecord } from "../../hooks/data/record-writes";
 import { useRecord } from "../../hooks/data/use-read";
+import { useOpenRecordForm } from "../../hooks/outbox/use-open-record-form";
 import { useQueued } from "../../hooks/outbox/use-queued";
 import { useNavigate } from "../../hooks/routing/use-navigate";
 import { useMay } from "../../hooks/session/use-user";
@@ -13,6 +14,8 @@ import { subjectOf } from "../../services/outbox/outbox-item";
 import { kindLook, whenOf } from "../../utils/event-wording";
 import { ActionStrip } from "../common/action-strip";
 import { AppText } from "../common/app-text";
+import { Button } from "../common/button";
+import { Card } from "../common/card";
 import { FactsCard } from "../common/facts-card";
 import { Icon } from "../common/icon";
 import { Column, Row } from "../common/layout";
@@ -38,7 +41,8 @@ export function EventScreen({ id }: { id: string }): ReactNode {
 
 function EventDetail({ event, refetch }: { event: GroupEvent; refetch(): Promise<unknown> }): ReactNode {
   const { t } = useTranslation();
-  const { open, back } = useNavigate();
+  const { back } = useNavigate();
+  const openRecordForm = useOpenRecordForm();
   const format = useFormat();
   const isAdmin = useMay("admin");
   const { id, title, description } = event;
@@ -66,22 +70,27 @@ function EventDetail({ event, refetch }: { event: GroupEvent; refetch(): Promise
           { label: t("events.place"), value: event.place, wide: true },
         ]}
       />
-      <ActionStrip
-        actions={[
-          {
-            icon: "calendar-plus",
-            label: t("events.toDevice"),
-            onPress: () => addToDeviceCalendar(event, format.timeZone),
-          },
-          isAdmin && { icon: "pencil-outline", label: t("common.edit"), onPress: () => open("EventForm", { id }) },
-          isAdmin && { icon: "trash-can-outline", label: t("common.delete"), onPress: remove, danger: true },
-        ]}
-      />
       <ReplyCard event={event} refetch={refetch} />
+      <Button
+        look="secondary"
+        icon="calendar-plus"
+        label={t("events.toDevice")}
+        onPress={() => addToDeviceCalendar(event, format.timeZone)}
+      />
+      {isAdmin && (
+        <ActionStrip
+          actions={[
+            { icon: "pencil-outline", label: t("common.edit"), onPress: () => openRecordForm("EventForm", id) },
+            { icon: "trash-can-outline", label: t("common.delete"), onPress: remove, danger: true },
+          ]}
+        />
+      )}
       <PlanSection event={event} />
       {description ? (
         <Section title={t("events.description")}>
-          <LinkedText text={description} />
+          <Card padding="lg">
+            <LinkedText text={description} />
+          </Card>
         </Section>
       ) : null}
     </>

@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { SPACE } from "../../constants/theme";
 import { useList } from "../../hooks/data/use-read";
+import { useOpenRecordForm } from "../../hooks/outbox/use-open-record-form";
 import { useQueued } from "../../hooks/outbox/use-queued";
 import { useNavigate } from "../../hooks/routing/use-navigate";
 import { useMay } from "../../hooks/session/use-user";
@@ -22,6 +23,7 @@ import { ContactCard } from "./contact-card";
 export function ContactsScreen(): ReactNode {
   const { t } = useTranslation();
   const { open } = useNavigate();
+  const openRecordForm = useOpenRecordForm();
   const isAdmin = useMay("admin");
   const [search, setSearch] = useState("");
   const read = useList(contactRoutes.list);
@@ -74,7 +76,7 @@ export function ContactsScreen(): ReactNode {
                   icon="pencil-outline"
                   color="muted"
                   label={t("contacts.editNamed", { name: contact.name })}
-                  onPress={() => open("ContactForm", { id: contact.id })}
+                  onPress={() => openRecordForm("ContactForm", contact.id)}
                 />
               )
             }

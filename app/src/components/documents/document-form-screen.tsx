@@ -5,8 +5,8 @@ import { documentFields, type GroupDocument } from "@waidkreis/contracts/schemas
 import { useRef, type ReactNode } from "react";
 import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
+import { saveRecord } from "../../hooks/data/record-writes";
 import { useList, useRecord } from "../../hooks/data/use-read";
-import { sendOrQueue } from "../../hooks/data/write";
 import { fileOf } from "../../hooks/documents/document-file";
 import { useAppForm } from "../../hooks/form/use-app-form";
 import { useNavigate } from "../../hooks/routing/use-navigate";
@@ -44,19 +44,9 @@ function DocumentForm({ document }: { document?: GroupDocument }): ReactNode {
     },
     async onSubmit({ title, folder, files }, draft) {
       const [fileKey = ""] = keysOf(files);
-      const names = { title, folder: spelled(folder) };
-      const options = {
-        label: title,
-        draft,
-        attachments: files,
-        success: t(document ? "common.saved" : "documents.uploaded"),
-      };
-      if (document) {
-        const body = fileKey === document.fileKey ? names : { ...names, fileKey };
-        await sendOrQueue(documentRoutes.update, { params: { id: document.id }, body }, options);
-      } else {
-        await sendOrQueue(documentRoutes.create, { body: { ...names, fileKey, id: draft.newId } }, options);
-      }
+      const body = { title, folder: spelled(folder), fileKey };
+      const success = t(document ? "common.saved" : "documents.uploaded");
+      await saveRecord(documentRoutes, document, body, { label: title, draft, attachments: files, success });
       back();
     },
   });

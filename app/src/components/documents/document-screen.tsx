@@ -2,11 +2,11 @@ import { documentRoutes } from "@waidkreis/contracts/routes/documents";
 import type { GroupDocument } from "@waidkreis/contracts/schemas/documents";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { confirm } from "../../atoms/feedback-atoms";
+import { deleteRecord } from "../../hooks/data/record-writes";
 import { useRecord } from "../../hooks/data/use-read";
-import { sendOrQueue } from "../../hooks/data/write";
 import { fileOf } from "../../hooks/documents/document-file";
 import { useShareAction } from "../../hooks/media/use-share-action";
+import { useOpenRecordForm } from "../../hooks/outbox/use-open-record-form";
 import { useQueued } from "../../hooks/outbox/use-queued";
 import { useNavigate } from "../../hooks/routing/use-navigate";
 import { useMay } from "../../hooks/session/use-user";
@@ -20,7 +20,8 @@ import { QueuedItems } from "../outbox/queued-items";
 
 function DocumentActions({ document }: { document: GroupDocument }): ReactNode {
   const { t } = useTranslation();
-  const { open, back } = useNavigate();
+  const { back } = useNavigate();
+  const openRecordForm = useOpenRecordForm();
   const isAdmin = useMay("admin");
   const share = useShareAction(fileOf(document));
   const { id, title } = document;
@@ -28,9 +29,7 @@ function DocumentActions({ document }: { document: GroupDocument }): ReactNode {
 
   async function remove(): Promise<void> {
     const question = { title: t("documents.delete.title"), message: t("documents.delete.message", { title }) };
-    if (!(await confirm({ ...question, confirmLabel: t("common.delete"), destructive: true }))) return;
-    await sendOrQueue(documentRoutes.remove, { params: { id } }, { label: title, success: t("common.deleted") });
-    back();
+    if (await deleteRecord(documentRoutes, id, { ...question, label: title })) back();
   }
 
   if (!isAdmin) return <Button look="secondary" {...share} />;
@@ -40,7 +39,7 @@ function DocumentActions({ document }: { document: GroupDocument }): ReactNode {
       <ActionStrip
         actions={[
           share,
-          { icon: "pencil-outline", label: t("common.edit"), onPress: () => open("EditDocument", { id }) },
+          { icon: "pencil-outline", label: t("common.edit"), onPress: () => openRecordForm("EditDocument", id) },
           { icon: "trash-can-outline", label: t("common.delete"), onPress: remove, danger: true },
         ]}
       />

@@ -9,9 +9,10 @@ export function screenAboutFacility(
   Form: ComponentType<{ facility: Facility }>,
 ): (params: { id: string }) => ReactNode {
   return function ScreenAboutFacility({ id }) {
+    const read = useRecord(facilityRoutes, id);
     return (
-      <RecordEditor id={id} read={useRecord(facilityRoutes, id)}>
-        {(facility) => facility && <Form facility={facility} />}
+      <RecordEditor id={id} read={read}>
+        {(baseline) => baseline && <Form facility={read.data ?? baseline} />}
       </RecordEditor>
     );
   };

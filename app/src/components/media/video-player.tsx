@@ -5,14 +5,13 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { notify } from "../../atoms/feedback-atoms";
 import { PALETTES, RADIUS } from "../../constants/theme";
-import type { Shown } from "../../hooks/media/use-local-file";
 import { useVideoSource } from "../../hooks/media/use-video-source";
 import { useScreenFocused } from "../../hooks/routing/use-screen-focused";
 import { Touchable } from "../common/touchable";
 import { Picture } from "./picture";
 import { PlayMark } from "./play-mark";
 
-function Playback({ of, onFailure }: { of: Shown; onFailure(): void }): ReactNode {
+function Playback({ of, onFailure }: { of: string; onFailure(): void }): ReactNode {
   const player = useVideoPlayer(useVideoSource(of));
   const focused = useScreenFocused();
   useEventListener(player, "statusChange", ({ status }) => status === "error" && onFailure());
@@ -32,7 +31,7 @@ function Playback({ of, onFailure }: { of: Shown; onFailure(): void }): ReactNod
 }
 
 /** Shows the poster, and loads nothing of the video until that is tapped. */
-export function VideoPlayer({ of }: { of: Shown }): ReactNode {
+export function VideoPlayer({ of }: { of: string }): ReactNode {
   const { t } = useTranslation();
   const [started, setStarted] = useState(false);
   const [aspectRatio, setAspectRatio] = useState(16 / 9);

@@ -5,18 +5,16 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import type { IconName } from "../../constants/icons";
 import { SPACE } from "../../constants/theme";
-import { useDesk } from "../../hooks/common/use-desk";
 import { useFormat } from "../../hooks/common/use-format";
 import { useNavigate } from "../../hooks/routing/use-navigate";
+import { createExcerpt } from "../../utils/excerpt";
 import { dotted } from "../../utils/format";
 import { AppText } from "../common/app-text";
-import { Card } from "../common/card";
 import { Icon } from "../common/icon";
-import { Column, Row } from "../common/layout";
-import { NewsPreview } from "./news-preview";
+import { Row } from "../common/layout";
+import { PictureCard } from "../media/picture-card";
+import { NewsPreview, previewsOf } from "./news-preview";
 
-/** More than three lines hold, so that a long post costs no more to lay out than a short one. */
-const EXCERPT_LENGTH = 400;
 const FILE_ICONS: Record<MediaKind, IconName> = { image: "image-outline", video: "play-box-outline", pdf: "paperclip" };
 
 function FileCounts({ post }: { post: NewsPost }): ReactNode {
@@ -44,36 +42,30 @@ export const NewsCard = memo(function NewsCard({ post }: { post: NewsPost }): Re
   const { t } = useTranslation();
   const { open } = useNavigate();
   const format = useFormat();
-  const desk = useDesk();
-  const excerpt = post.body.slice(0, EXCERPT_LENGTH).replace(/\s+/g, " ");
+  const excerpt = createExcerpt(post.body);
+  const previews = previewsOf(post);
   return (
-    <Card gap="none" padding="none" style={desk && styles.beside} onPress={() => open("NewsPost", { id: post.id })}>
-      <NewsPreview post={post} style={desk ? styles.previewBeside : styles.previewAbove} />
-      <Column gap="xs" grow={desk} style={styles.words}>
-        <Row gap="xs">
-          {post.pinned && <Icon name="pin" color="attention" size={16} />}
-          <AppText variant="label" color={post.pinned ? "attention" : "muted"}>
-            {dotted(post.pinned && t("news.pinned"), format.day(post.createdAt))}
-          </AppText>
-        </Row>
-        <AppText variant="heading" numberOfLines={3}>
-          {post.title}
+    <PictureCard
+      picture={previews.length > 0 && <NewsPreview files={previews} />}
+      onPress={() => open("NewsPost", { id: post.id })}
+    >
+      <Row gap="xs">
+        {post.pinned && <Icon name="pin" color="attention" size={16} />}
+        <AppText variant="label" color={post.pinned ? "attention" : "muted"}>
+          {dotted(post.pinned && t("news.pinned"), format.day(post.createdAt))}
         </AppText>
-        {excerpt ? (
-          <AppText color="muted" numberOfLines={3}>
-            {excerpt}
-          </AppText>
-        ) : null}
-        <FileCounts post={post} />
-      </Column>
-    </Card>
+      </Row>
+      <AppText variant="heading" numberOfLines={3}>
+        {post.title}
+      </AppText>
+      {excerpt ? (
+        <AppText color="muted" numberOfLines={3}>
+          {excerpt}
+        </AppText>
+      ) : null}
+      <FileCounts post={post} />
+    </PictureCard>
   );
 });
 
-const styles = StyleSheet.create({
-  beside: { flexDirection: "row" },
-  previewAbove: { width: "100%", aspectRatio: 2 },
-  previewBeside: { width: "42%", minHeight: 176 },
-  words: { padding: SPACE.lg },
-  files: { paddingTop: SPACE.xs },
-});
+const styles = StyleSheet.create({ files: { paddingTop: SPACE.xs } });

@@ -5,11 +5,11 @@ import { newNewsPost, type NewsPost } from "@waidkreis/contracts/schemas/news";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
+import { saveRecord } from "../../hooks/data/record-writes";
 import { useRecord } from "../../hooks/data/use-read";
-import { sendOrQueue } from "../../hooks/data/write";
 import { useAppForm } from "../../hooks/form/use-app-form";
 import { useNavigate } from "../../hooks/routing/use-navigate";
-import { attachmentList } from "../../services/attachment";
+import { attachmentList, type Attachment } from "../../services/attachment";
 import { Card } from "../common/card";
 import { SwitchField } from "../common/fields/switch-field";
 import { TextField } from "../common/fields/text-field";
@@ -20,18 +20,21 @@ import { AttachmentField } from "../media/attachment-field";
 const schema = newNewsPost.omit({ id: true }).extend({ attachments: attachmentList });
 const BLANK = { title: "", body: "", attachments: [], pinned: false, pushed: false };
 
+function toFileReference({ key, name }: Attachment): Pick<Attachment, "key" | "name"> {
+  return { key, name: name.slice(0, LIMITS.titleLength) };
+}
+
 function NewsForm({ post }: { post: NewsPost | undefined }): ReactNode {
   const { t } = useTranslation();
   const { back } = useNavigate();
   const form = useAppForm({
     schema,
     defaultValues: post ?? BLANK,
-    async onSubmit({ attachments, pushed, ...fields }, draft) {
-      const files = attachments.map(({ key, name }) => ({ key, name: name.slice(0, LIMITS.titleLength) }));
-      const body = { ...fields, attachments: files };
-      const options = { label: fields.title, draft, attachments, success: t(post ? "common.saved" : "news.published") };
-      if (post) await sendOrQueue(newsRoutes.update, { params: { id: post.id }, body }, options);
-      else await sendOrQueue(newsRoutes.create, { body: { ...body, pushed, id: draft.newId } }, options);
+    async onSubmit({ attachments, ...fields }, draft) {
+      const original = post && { ...post, attachments: post.attachments.map(toFileReference) };
+      const body = { ...fields, attachments: attachments.map(toFileReference) };
+      const success = t(post ? "common.saved" : "news.published");
+      await saveRecord(newsRoutes, original, body, { label: body.title, draft, attachments, success });
       back();
     },
   });
@@ -43,8 +46,15 @@ function NewsForm({ post }: { post: NewsPost | undefined }): ReactNode {
       submitLabel={t(post ? "common.save" : "news.publish")}
     >
       <TextField control={control} name="title" label={t("news.fields.title")} />
-      <TextField control={control} name="body" label={t("news.fields.body")} multiline style={styles.body} />
-      <AttachmentField control={control} name="attachments" label={t("news.fields.attachments")} accept={ANY_FILES} />
+      <TextField control={control} name="body" label={t("news.fields.body")} multiline optional style={styles.body} />
+      <AttachmentField
+        control={control}
+        name="attachments"
+        label={t("news.fields.attachments")}
+        hint={t("news.fields.attachmentsHint", { max: LIMITS.attachments, minutes: LIMITS.videoSeconds / 60 })}
+        accept={ANY_FILES}
+        optional
+      />
       <Card>
         <SwitchField
           control={control}

@@ -5,6 +5,7 @@ import { useTranslation } from "react-i18next";
 import { useFormat } from "../../hooks/common/use-format";
 import { useRecord } from "../../hooks/data/use-read";
 import { removeNews, shareNews, togglePin } from "../../hooks/news/news-actions";
+import { useOpenRecordForm } from "../../hooks/outbox/use-open-record-form";
 import { useQueued } from "../../hooks/outbox/use-queued";
 import { useNavigate } from "../../hooks/routing/use-navigate";
 import { useMay } from "../../hooks/session/use-user";
@@ -45,14 +46,15 @@ function Article({ post }: { post: NewsPost }): ReactNode {
 
 function AdminActions({ post }: { post: NewsPost }): ReactNode {
   const { t } = useTranslation();
-  const { open, back } = useNavigate();
+  const { back } = useNavigate();
+  const openRecordForm = useOpenRecordForm();
   return (
     <ActionStrip
       actions={[
         {
           icon: "pencil-outline",
           label: t("common.edit"),
-          onPress: () => open("WriteNews", { id: post.id }),
+          onPress: () => openRecordForm("WriteNews", post.id),
         },
         {
           icon: post.pinned ? "pin-off-outline" : "pin-outline",
@@ -60,7 +62,7 @@ function AdminActions({ post }: { post: NewsPost }): ReactNode {
           onPress: () => togglePin(post),
         },
         {
-          icon: "delete-outline",
+          icon: "trash-can-outline",
           label: t("common.delete"),
           danger: true,
           onPress: async () => (await removeNews(post)) && back(),

@@ -1,6 +1,6 @@
 import type { NewsAttachment, NewsPost } from "@waidkreis/contracts/schemas/news";
 import type { ReactNode } from "react";
-import { StyleSheet, View, type StyleProp, type ViewStyle } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { Picture } from "../media/picture";
 import { PlayMark } from "../media/play-mark";
 
@@ -19,11 +19,11 @@ function Tile({ file, large }: { file: NewsAttachment; large?: boolean }): React
   );
 }
 
-export function NewsPreview({ post, style }: { post: NewsPost; style: StyleProp<ViewStyle> }): ReactNode {
-  const [first, second, third] = previewsOf(post);
+export function NewsPreview({ files }: { files: NewsAttachment[] }): ReactNode {
+  const [first, second, third] = files;
   if (!first) return null;
   return (
-    <View style={[styles.mosaic, style]}>
+    <View style={styles.mosaic}>
       <Tile file={first} large />
       {second && third && (
         <View style={styles.side}>
@@ -36,7 +36,7 @@ export function NewsPreview({ post, style }: { post: NewsPost; style: StyleProp<
 }
 
 const styles = StyleSheet.create({
-  mosaic: { flexDirection: "row", gap: 2 },
+  mosaic: { flex: 1, flexDirection: "row", gap: 2 },
   large: { flex: 2 },
   side: { flex: 1, gap: 2 },
   fill: { flex: 1 },

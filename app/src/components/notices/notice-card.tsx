@@ -21,10 +21,11 @@ export function NoticeCard({ notice }: { notice: Notice }): ReactNode {
   const { kind, title, detail, at } = notice;
   const { icon, open } = NOTICE_KINDS[kind];
   const name = kind.startsWith("shot") ? speciesName(title as Species, language) : title;
-  const subject = dotted(name, detail, at && format.dayAndTime(at));
+  const subject = dotted(name, detail);
   return (
     <ListCard icon={icon} title={t(`notices.kinds.${kind}`)} onPress={() => open(navigate, notice.targetId)}>
       {subject ? <AppText>{subject}</AppText> : null}
+      {at ? <AppText>{format.dayAndTime(at)}</AppText> : null}
       <Row wrap>
         {!notice.read && <StatusTag tone="good" icon="bell-ring-outline" text={t("notices.unread")} />}
         <AppText variant="small">{format.ago(notice.createdAt)}</AppText>

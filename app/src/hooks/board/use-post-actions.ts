@@ -1,7 +1,7 @@
 import { boardRoutes } from "@waidkreis/contracts/routes/board";
 import type { Post } from "@waidkreis/contracts/schemas/board";
 import { useTranslation } from "react-i18next";
-import { confirm } from "../../atoms/feedback-atoms";
+import { deleteRecord } from "../data/record-writes";
 import { sendOrQueue } from "../data/write";
 import { usePostHeadline } from "./use-post-headline";
 
@@ -16,24 +16,20 @@ interface PostActions {
 export function usePostActions(post: Post): PostActions {
   const { t } = useTranslation();
   const label = usePostHeadline()(post);
-  const params = { id: post.id };
   const removeLabel = t(post.mine ? "common.delete" : "board.remove");
   return {
     removeLabel,
-    async remove() {
-      const sure = await confirm({
+    remove: () =>
+      deleteRecord(boardRoutes, post.id, {
+        label,
         title: t(post.mine ? "board.deleteQuestion" : "board.removeQuestion"),
         message: t("board.deleteMessage", { headline: label }),
         confirmLabel: removeLabel,
-        destructive: true,
-      });
-      if (sure) await sendOrQueue(boardRoutes.remove, { params }, { label, success: t("common.deleted") });
-      return sure;
-    },
+      }),
     toggleDone: () =>
       sendOrQueue(
         boardRoutes.update,
-        { params, body: { done: !post.done } },
+        { params: { id: post.id }, body: { done: !post.done } },
         { label, success: t(post.done ? "common.saved" : "board.markedDone") },
       ),
   };

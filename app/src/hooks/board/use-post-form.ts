@@ -1,5 +1,5 @@
 import { boardRoutes } from "@waidkreis/contracts/routes/board";
-import { fieldsOfKind, postProblems } from "@waidkreis/contracts/rules/board";
+import { fieldsOfKind, kindHas, postProblems } from "@waidkreis/contracts/rules/board";
 import { clockOf, dayOf, instantAt } from "@waidkreis/contracts/rules/time";
 import {
   postFields,
@@ -12,9 +12,9 @@ import { day } from "@waidkreis/contracts/schemas/common";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import * as z from "zod";
-import { notify } from "../../atoms/feedback-atoms";
+import { confirm, notify } from "../../atoms/feedback-atoms";
 import { attachmentList, attachmentsOf, keysOf, type Attachment } from "../../services/attachment";
-import { sendOrQueue } from "../data/write";
+import { saveRecord } from "../data/record-writes";
 import { useAppForm, type AppForm } from "../form/use-app-form";
 import { useNavigate } from "../routing/use-navigate";
 import { useGroup } from "../session/use-user";
@@ -81,20 +81,32 @@ export function usePostForm(kind: PostKind, post: Post | undefined): PostForm {
     }
   });
 
-  return useAppForm({
+  function confirmMissingContact(): Promise<boolean> {
+    return confirm({
+      title: t("board.noContact.title"),
+      message: t("board.noContact.message"),
+      confirmLabel: t("board.noContact.publish"),
+      cancelLabel: t("board.noContact.add"),
+    });
+  }
+
+  const form: PostForm = useAppForm({
     schema: formFields.pipe(asWhole),
     defaultValues,
     async onSubmit(values, draft) {
       const body = postOf(kind, values, timeZone);
-      const options = { label: headlineOf(body), attachments: values.attachments, draft };
-      if (post) {
-        const input = { params: { id: post.id }, body: { ...body, done: undefined } };
-        await sendOrQueue(boardRoutes.update, input, { ...options, success: t("common.saved") });
-      } else {
-        const created = await sendOrQueue(boardRoutes.create, { body: { ...body, id: draft.newId } }, options);
-        if (created) notify(t(created.status === "pending" ? "board.heldBack" : "board.published"));
-      }
+      const lacksContact = kindHas(kind, "contactPhone") && !body.contactPhone && !body.contactEmail;
+      if (!post && lacksContact && !(await confirmMissingContact())) return form.setFocus("contactPhone");
+
+      const saved = await saveRecord(boardRoutes, post, body, {
+        label: headlineOf(body),
+        attachments: values.attachments,
+        draft,
+        together: ["lat", "lng", "inTerritory"],
+      });
+      if (saved && !post) notify(t(saved.status === "pending" ? "board.heldBack" : "board.published"));
       back();
     },
   });
+  return form;
 }

@@ -1,7 +1,9 @@
-import type { Route } from "@waidkreis/contracts/routes/route";
+import type { AnswerOf, Route } from "@waidkreis/contracts/routes/route";
 import type * as z from "zod";
+import { queryClient, readQuery, type Tagged } from "../../api/queries";
 import { confirm } from "../../atoms/feedback-atoms";
 import { i18n } from "../../i18n";
+import { pickChangedFields } from "../../utils/changed-fields";
 import type { Draft } from "../form/use-draft";
 import { sendOrQueue } from "./write";
 
@@ -14,32 +16,34 @@ type SaveOptions<Body> = Parameters<typeof sendOrQueue>[2] & {
 };
 
 /**
- * Creates the record, or sends the fields that differ from it. A form may have been filled from an old copy,
- * and sending all fields would undo another admin's change, or one that still waits in the outbox.
+ * Creates a record, or patches the fields in which `body` differs from `record`, the copy that filled the form.
+ * That copy may be stale, so a full update would overwrite concurrent or queued changes.
+ * Returns the stored record, or undefined if the write stays queued.
  */
-export async function saveRecord<Body extends object>(
-  routes: { create: Write & { body: z.ZodType<unknown, Body> }; update: Write },
+export async function saveRecord<Body extends object, Get extends Route>(
+  routes: { get: Get; create: Write & { body: z.ZodType<unknown, Body> }; update: Write },
   record: { id: string; [field: string]: unknown } | undefined,
   body: NoInfer<Body>,
-  { together = [], ...queueing }: SaveOptions<NoInfer<Body>>,
-): Promise<unknown> {
-  const options = { success: i18n.t("common.saved"), ...queueing };
-  if (!record) return sendOrQueue(routes.create, { body: { ...body, id: options.draft.newId } } as never, options);
+  { together, ...queueOptions }: SaveOptions<NoInfer<Body>>,
+): Promise<AnswerOf<Get> | undefined> {
+  const options = { success: i18n.t("common.saved"), ...queueOptions };
+  const params = { id: record?.id ?? options.draft.newId };
+  const answer = record
+    ? await sendOrQueue(routes.update, { params, body: pickChangedFields(record, body, together) } as never, options)
+    : await sendOrQueue(routes.create, { body: { ...body, ...params } } as never, options);
 
-  const fields = Object.entries(body);
-  const changed = fields.filter(([name, value]) => value !== record[name]);
-  const bound = fields.filter(([name]) => together.some((other) => other === name));
-  const sent = bound.some((field) => changed.includes(field)) ? [...changed, ...bound] : changed;
-  return sendOrQueue(routes.update, { params: { id: record.id }, body: Object.fromEntries(sent) } as never, options);
+  // If the refetch is slow or fails, the next edit must still start from the saved version.
+  if (answer) queryClient.setQueryData<Tagged>(readQuery(routes.get, { params }).queryKey, { answer });
+  return answer as AnswerOf<Get> | undefined;
 }
 
 /** Asks, then deletes. Yields whether the user agreed. */
 export async function deleteRecord(
   routes: { remove: Write },
   id: string,
-  { label, ...question }: { label: string; title: string; message: string },
+  { label, ...question }: { label: string; title: string; message: string; confirmLabel?: string },
 ): Promise<boolean> {
-  if (!(await confirm({ ...question, confirmLabel: i18n.t("common.delete"), destructive: true }))) return false;
+  if (!(await confirm({ confirmLabel: i18n.t("common.delete"), ...question, destructive: true }))) return false;
   await sendOrQueue(routes.remove, { params: { id } } as never, { label, success: i18n.t("common.deleted") });
   return true;
 }

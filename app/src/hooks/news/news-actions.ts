@@ -1,11 +1,11 @@
 import { newsRoutes } from "@waidkreis/contracts/routes/news";
 import type { NewsPost } from "@waidkreis/contracts/schemas/news";
 import { pushedItemLink } from "@waidkreis/contracts/rules/notices";
-import { confirm } from "../../atoms/feedback-atoms";
 import { servicesAtom } from "../../atoms/services-atoms";
 import { store } from "../../atoms/store";
 import { i18n } from "../../i18n";
 import { shareText } from "../common/share-text";
+import { deleteRecord } from "../data/record-writes";
 import { sendOrQueue } from "../data/write";
 
 /** The text goes along, since only members can open the link. */
@@ -20,10 +20,8 @@ export async function togglePin({ id, title, pinned }: NewsPost): Promise<void> 
 }
 
 /** Asks first. Yields whether the post goes. */
-export async function removeNews({ id, title }: NewsPost): Promise<boolean> {
+export function removeNews({ id, title }: NewsPost): Promise<boolean> {
   const { t } = i18n;
   const question = { title: t("news.remove.title"), message: t("news.remove.message", { title }) };
-  if (!(await confirm({ ...question, confirmLabel: t("common.delete"), destructive: true }))) return false;
-  await sendOrQueue(newsRoutes.remove, { params: { id } }, { label: title, success: t("common.deleted") });
-  return true;
+  return deleteRecord(newsRoutes, id, { ...question, label: title });
 }

@@ -24,6 +24,6 @@ function OpportunityFields({ form }: KindFieldsProps): ReactNode {
 export const opportunity: Kind = {
   Fields: OpportunityFields,
   facts: ({ offerOrRequest }, t) => [
-    { label: t("board.kinds.opportunity.one"), value: offerOrRequest && t(`board.${offerOrRequest}`) },
+    { label: t("board.fields.offerOrRequest"), value: offerOrRequest && t(`board.${offerOrRequest}`) },
   ],
 };

@@ -2,6 +2,7 @@ import { GAME_SPECIES, groupOfSpecies } from "@waidkreis/contracts/rules/species
 import type { ReactNode } from "react";
 import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
+import { Card } from "../../common/card";
 import { ChoiceField } from "../../common/fields/choice-field";
 import { NumberField } from "../../common/fields/number-field";
 import { SwitchField } from "../../common/fields/switch-field";
@@ -32,7 +33,9 @@ function VenisonFields({ form, isNew }: KindFieldsProps): ReactNode {
         <NumberField control={control} name="pricePerKg" label={t("board.fields.pricePerKg")} unit="€" optional grow />
       </Row>
       {isNew && (
-        <SwitchField control={control} name="push" label={t("board.fields.push")} hint={t("board.fields.pushHint")} />
+        <Card>
+          <SwitchField control={control} name="push" label={t("board.fields.push")} hint={t("board.fields.pushHint")} />
+        </Card>
       )}
       <TextAndPhotos form={form} />
       <ContactFields form={form} />
