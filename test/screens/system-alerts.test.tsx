@@ -1,126 +1,105 @@
-import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
-import { NavigationContainer } from "@react-navigation/native";
-import { createNativeStackNavigator } from "@react-navigation/native-stack";
-import { act, fireEvent, render, screen, waitFor } from "@testing-library/react-native";
-import { configureApi } from "@waidkreis/app/src/api/client";
-import { queryClient } from "@waidkreis/app/src/api/queries";
-import { servicesAtom } from "@waidkreis/app/src/atoms/services-atoms";
-import { store } from "@waidkreis/app/src/atoms/store";
-import { NoticeLayer } from "@waidkreis/app/src/components/notices/notice-layer";
-import { alertInBackground } from "@waidkreis/app/src/hooks/notices/background-alerts";
-import { UserContext } from "@waidkreis/app/src/hooks/session/use-user";
-import { removeAllStored } from "@waidkreis/app/src/services/storage";
-import { recordingPushGateway } from "@waidkreis/dev/app/recording-push-gateway";
-import { QueryClientProvider } from "@tanstack/react-query";
-import * as BackgroundTask from "expo-background-task";
-import * as Notifications from "expo-notifications";
-import * as SecureStore from "expo-secure-store";
-import * as TaskManager from "expo-task-manager";
-import { Text } from "react-native";
-import { SafeAreaInsetsContext } from "react-native-safe-area-context";
+import { act, screen } from "@testing-library/react-native";
+import { documentRoutes } from "@waidkreis/contracts/routes/documents";
+import { BackgroundTaskResult } from "expo-background-task";
+import { defineTask } from "expo-task-manager";
+import { api, ids, launchApp, launchScreen, push, terminateApp, users } from "./support/app-harness";
+import { device } from "./support/device";
+import { flushUpdates, pressControl, pressNotification } from "./support/user-actions";
 
-jest.mock("expo-secure-store", () => ({ getItemAsync: jest.fn(async () => "session") }));
-jest.mock("expo-task-manager", () => ({ defineTask: jest.fn() }));
-jest.mock("expo-background-task", () => ({
-  BackgroundTaskResult: { Success: "success", Failed: "failed" },
-  registerTaskAsync: jest.fn(),
-}));
-jest.mock("expo-notifications", () => ({
-  AndroidImportance: {},
-  setNotificationChannelAsync: jest.fn(),
-  getPermissionsAsync: async () => ({ granted: false, canAskAgain: true }),
-  requestPermissionsAsync: jest.fn(),
-  getDevicePushTokenAsync: jest.fn(async () => ({ data: "a1b2" })),
-  scheduleNotificationAsync: jest.fn(),
-  dismissAllNotificationsAsync: jest.fn(),
-  getLastNotificationResponse: jest.fn(),
-  clearLastNotificationResponse: jest.fn(),
-  addNotificationResponseReceivedListener: () => ({ remove: jest.fn() }),
-}));
-
-const MEMBER = { id: "gisela", role: "member", status: "active", groupId: "eichengrund", group: {} };
-const Tabs = createBottomTabNavigator();
-const Stack = createNativeStackNavigator();
-const Named = ({ route }) => <Text>{`${route.name} ${route.params?.id ?? "tab"}`}</Text>;
-const NewsTab = () => (
-  <Stack.Navigator>
-    <Stack.Screen name="News" component={Named} />
-    <Stack.Screen name="Document" component={Named} />
-  </Stack.Navigator>
-);
-
-function notice(minute, changes = {}) {
-  const facts = { id: `n${minute}`, targetId: `d${minute}`, createdAt: `2027-04-01T10:${minute}:00.000Z` };
-  return { ...facts, kind: "document", title: `Blatt ${minute}`, alert: true, read: false, ...changes };
+/** Publishes a document one second after the previous one, and returns the member's notice of it. */
+function publishDocument(title) {
+  jest.setSystemTime(Date.now() + 1000);
+  api.callRoute(users.admin, documentRoutes.create, { body: { title, fileKey: ids.pdf } });
+  return api.database.notices.list().at(-1);
 }
 
-function openApp() {
-  const push = recordingPushGateway();
-  store.set(servicesAtom, { push });
-  render(
-    <QueryClientProvider client={queryClient}>
-      <SafeAreaInsetsContext value={{ top: 0, right: 0, bottom: 0, left: 0 }}>
-        <UserContext value={MEMBER}>
-          <NavigationContainer>
-            <Tabs.Navigator>
-              <Tabs.Screen name="NewsTab" component={NewsTab} />
-            </Tabs.Navigator>
-            <NoticeLayer />
-          </NavigationContainer>
-        </UserContext>
-      </SafeAreaInsetsContext>
-    </QueryClientProvider>,
-  );
-  return push;
+async function runBackgroundTask() {
+  const [, runTask] = defineTask.mock.lastCall;
+  expect(await runTask()).toBe(BackgroundTaskResult.Success);
 }
 
-/** Runs the task as the system would, and yields the texts of all alerts raised so far. */
-async function checkInBackground(items) {
-  const adapter = async () => ({ status: 200, data: { items } });
-  configureApi({ serverUrl: "", adapter, token: jest.fn(), onReachable: jest.fn() });
-  alertInBackground();
-  expect(await TaskManager.defineTask.mock.lastCall[1]()).toBe("success");
-  return Notifications.scheduleNotificationAsync.mock.calls.map(([{ content }]) => content.body);
+async function deliverPush(notice) {
+  await act(async () => push.send(notice));
+  await flushUpdates();
 }
 
-beforeEach(async () => {
-  jest.clearAllMocks();
-  await removeAllStored("");
+const listNotificationBodies = () => device.notifications.map(({ request }) => request.content.body);
+
+beforeEach(() => api.database.notices.deleteWhere(() => true));
+
+describe("while the app is closed", () => {
+  beforeEach(async () => {
+    await launchApp({ user: users.member });
+    await terminateApp();
+  });
+
+  test("the background task shows each notice once", async () => {
+    publishDocument("Satzung");
+    await runBackgroundTask();
+    publishDocument("Protokoll");
+    await runBackgroundTask();
+    expect(listNotificationBodies()).toEqual(["Satzung", "Protokoll"]);
+  });
+
+  test("the background task skips read notices and those over the daily cap", async () => {
+    const notices = ["Blatt 1", "Blatt 2", "Blatt 3", "Blatt 4"].map(publishDocument);
+    notices[1].read = true;
+    await runBackgroundTask();
+    expect(listNotificationBodies()).toEqual(["Blatt 1", "Blatt 3"]);
+  });
+
+  test("a pressed notification opens its document from a cold start", async () => {
+    publishDocument("Satzung");
+    await runBackgroundTask();
+    device.lastNotificationResponse = { notification: device.notifications[0] };
+    await launchApp();
+    expect(screen.getByRole("heading", { name: "Satzung" })).toBeVisible();
+    expect(device.lastNotificationResponse).toBeNull();
+  });
 });
 
-test("the background task raises each unread alert once, and none past the cap", async () => {
-  const items = [notice(14, { alert: false }), notice(13), notice(12, { read: true }), notice(11)];
-  await checkInBackground(items);
-  expect(await checkInBackground(items)).toEqual(["Blatt 11", "Blatt 13"]);
+describe("while the app is running", () => {
+  beforeEach(() => launchScreen(users.member, "Settings"));
+
+  test("a pressed notification opens its document", async () => {
+    publishDocument("Satzung");
+    await runBackgroundTask();
+    await pressNotification(device.notifications[0]);
+    expect(screen.getByRole("heading", { name: "Satzung" })).toBeVisible();
+  });
+
+  test("a pressed banner opens its document", async () => {
+    await deliverPush(publishDocument("Satzung"));
+    await pressControl("Satzung");
+    expect(screen.getByRole("heading", { name: "Satzung" })).toBeVisible();
+  });
+
+  test("the background task skips a notice that was shown as a banner", async () => {
+    await deliverPush(publishDocument("Satzung"));
+    publishDocument("Protokoll");
+    await runBackgroundTask();
+    expect(listNotificationBodies()).toEqual(["Protokoll"]);
+  });
+
+  test("after signing out, no notification remains or appears", async () => {
+    publishDocument("Satzung");
+    await runBackgroundTask();
+    await pressControl("Abmelden");
+    await pressControl("Abmelden");
+    publishDocument("Protokoll");
+    await runBackgroundTask();
+    expect(listNotificationBodies()).toEqual([]);
+  });
 });
 
-test("the background task raises nothing after a sign-out", async () => {
-  SecureStore.getItemAsync.mockResolvedValueOnce(null);
-  expect(await checkInBackground([notice(11)])).toEqual([]);
+test("the device's push token is registered", async () => {
+  device.pushToken = "a1b2";
+  await launchApp({ user: users.member });
+  expect(push.recorded.tokens).toEqual(["a1b2"]);
 });
 
-test("a push shown as a banner opens its item, and is not raised again in the background", async () => {
-  const push = openApp();
-  await waitFor(() => expect(push.recorded.tokens).toEqual(["a1b2"]));
-  await act(async () => push.send(notice(11)));
-  fireEvent.press(screen.getByText("Blatt 11"));
-  expect(await screen.findByText("Document d11")).toBeTruthy();
-  expect(await checkInBackground([notice(12), notice(11)])).toEqual(["Blatt 12"]);
-});
-
-test("a tapped alert opens its item from a cold start", async () => {
-  await checkInBackground([notice(11)]);
-  const [request] = Notifications.scheduleNotificationAsync.mock.lastCall;
-  Notifications.getLastNotificationResponse.mockReturnValueOnce({ notification: { request } });
-  openApp();
-  expect(await screen.findByText("Document d11")).toBeTruthy();
-  expect(Notifications.clearLastNotificationResponse).toHaveBeenCalled();
-});
-
-test("a phone that hands out no push token still gets the background task", async () => {
-  Notifications.getDevicePushTokenAsync.mockRejectedValueOnce(new Error("No Firebase"));
-  const push = openApp();
-  await waitFor(() => expect(Notifications.getDevicePushTokenAsync).toHaveBeenCalled());
-  expect(BackgroundTask.registerTaskAsync).toHaveBeenCalledWith(expect.any(String), { minimumInterval: 15 });
+test("a device without a push token still registers the background task", async () => {
+  await launchApp({ user: users.member });
+  expect([...device.backgroundTaskOptions.values()]).toEqual([{ minimumInterval: 15 }]);
   expect(push.recorded.tokens).toEqual([]);
 });
