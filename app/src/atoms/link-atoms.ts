@@ -7,6 +7,9 @@ export const signInTokenAtom = atom<string | null>(null);
 /** Stored, because the mailed sign-in link opens in another tab than the invitation did. */
 export const inviteCodeAtom = storedAtom("invite-code", "");
 
+/** Stored, because the system may close the app or reload the page while the user reads the sign-in mail. */
+export const signInRequestAtom = storedAtom<{ email: string; expiresAt: number } | null>("sign-in-request", null);
+
 export function takeLink(url: string): void {
   const token = /sign-in#token=([\w-]+)/.exec(url)?.[1];
   const code = /join#code=([\w-]+)/.exec(url)?.[1];

@@ -5,6 +5,7 @@ import { wipeMediaCopies } from "../services/media-copies";
 import { closeQueryStorage, openQueryStorage, wipeQueryStorage } from "../services/query-storage";
 import { readStored, writeStored } from "../services/storage";
 import { readToken, writeToken } from "../services/token-store";
+import { signInRequestAtom } from "./link-atoms";
 import { store } from "./store";
 
 export interface Session {
@@ -17,6 +18,9 @@ const USER_KEY = "session-user";
 export const sessionAtom = atom<Session | null>(null);
 /** Why the server ended the last session, for the sign-in screen to say. */
 export const signOutReasonAtom = atom<ErrorCode | null>(null);
+
+/** The name of the group whose join request ended without approval, for the welcome screen to show. */
+export const closedRequestGroupNameAtom = atom<string | null>(null);
 
 /** Rejects if the keychain cannot be read, which is no sign-out. */
 export async function restoreSession(): Promise<void> {
@@ -41,6 +45,8 @@ export async function beginSession(session: Session): Promise<void> {
 /** Wipes the token and the group's data. The user's outbox stays for their next sign-in. */
 export async function endSession(reason: ErrorCode | null = null): Promise<void> {
   store.set(signOutReasonAtom, reason);
+  store.set(signInRequestAtom, null);
+  store.set(closedRequestGroupNameAtom, null);
   store.set(sessionAtom, null);
   await Promise.all([writeToken(null), writeStored(USER_KEY, undefined), wipeQueryStorage(), wipeMediaCopies()]);
 }
@@ -63,6 +69,7 @@ export async function updateSessionUser(user: User): Promise<void> {
     await openQueryStorage(user.id);
   }
   if (store.get(sessionAtom)?.token !== session.token) return;
+  if (session.user.group && !user.group) store.set(closedRequestGroupNameAtom, session.user.group.name);
   store.set(sessionAtom, { ...session, user });
   await writeStored(USER_KEY, user);
 }

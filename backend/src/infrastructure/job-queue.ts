@@ -27,6 +27,12 @@ export async function addJobs(tx: Executor, name: string, payloads: unknown[], m
     select json_populate_recordset(null::graphile_worker.job_spec, ${JSON.stringify(specs)}::json)))`);
 }
 
+/** graphile-worker keeps a job after its last attempt, and its payload can hold an e-mail address. */
+export async function deleteExhaustedJobs(db: Executor): Promise<void> {
+  await db.execute(sql`select count(*) from graphile_worker.complete_jobs(array(
+    select id from graphile_worker.jobs where attempts >= max_attempts and locked_at is null))`);
+}
+
 async function runLane(db: Database, tasks: Task[], log: FastifyBaseLogger): Promise<Worker> {
   const logged =
     (task: Task) =>

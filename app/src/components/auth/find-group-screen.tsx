@@ -45,7 +45,7 @@ export function FindGroupScreen({ name = "" }: { name?: string }): ReactNode {
         autoCapitalize="words"
         label={t("account.name")}
       />
-      <Field label={t("account.group.name")}>
+      <Field label={t("account.group.name")} hint={t("account.find.searchHint")}>
         <SearchInput label={t("common.search")} value={search} onChange={setSearch} />
       </Field>
       {enabled && (

@@ -1,7 +1,7 @@
 import { accountRoutes } from "@waidkreis/contracts/routes/account";
 import { linkRequest, signInCode } from "@waidkreis/contracts/schemas/account";
 import { useAtomValue } from "jotai";
-import { useState, type ReactNode } from "react";
+import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import * as z from "zod";
 import { inviteCodeAtom } from "../../atoms/link-atoms";
@@ -11,6 +11,7 @@ import { signOutReasonAtom } from "../../atoms/session-atoms";
 import { send } from "../../hooks/data/write";
 import { useAppForm } from "../../hooks/form/use-app-form";
 import { signIn } from "../../hooks/session/account-actions";
+import { useMailedAddress } from "../../hooks/session/use-mailed-address";
 import { describeError } from "../../i18n/describe";
 import { AppText } from "../common/app-text";
 import { Button } from "../common/button";
@@ -30,7 +31,7 @@ export function SignInScreen(): ReactNode {
   const language = useAtomValue(languageAtom);
   const reason = useAtomValue(signOutReasonAtom);
   const invited = useAtomValue(inviteCodeAtom) !== "";
-  const [mailedTo, setMailedTo] = useState<string>();
+  const [mailedTo, setMailedTo] = useMailedAddress();
 
   async function requestLink(email: string, success?: string): Promise<void> {
     await send(accountRoutes.requestLink, { body: { email, language } }, success);

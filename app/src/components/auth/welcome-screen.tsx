@@ -2,19 +2,23 @@ import { groupRoutes } from "@waidkreis/contracts/routes/groups";
 import { readableCode } from "@waidkreis/contracts/rules/invite-code";
 import { named } from "@waidkreis/contracts/schemas/account";
 import { inviteCode } from "@waidkreis/contracts/schemas/groups";
-import { useAtom } from "jotai";
+import { useAtom, useAtomValue } from "jotai";
 import { useEffect, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { inviteCodeAtom } from "../../atoms/link-atoms";
+import { closedRequestGroupNameAtom } from "../../atoms/session-atoms";
 import { useAppForm } from "../../hooks/form/use-app-form";
 import { useNavigate } from "../../hooks/routing/use-navigate";
 import { changeAccount } from "../../hooks/session/account-actions";
 import { useUser } from "../../hooks/session/use-user";
+import { AppText } from "../common/app-text";
 import { TextField } from "../common/fields/text-field";
 import { FormSubmit } from "../common/form-screen";
+import { Column } from "../common/layout";
 import { ListCard } from "../common/list-card";
 import { Screen } from "../common/screen";
 import { Section } from "../common/section";
+import { Note } from "../common/status";
 import { TitleRow } from "../common/title-row";
 
 const schema = named.extend({ inviteCode });
@@ -24,6 +28,7 @@ export function WelcomeScreen(): ReactNode {
   const { open } = useNavigate();
   const user = useUser();
   const [linkedCode, setLinkedCode] = useAtom(inviteCodeAtom);
+  const closedRequestGroupName = useAtomValue(closedRequestGroupNameAtom);
   const form = useAppForm({
     schema,
     defaultValues: { displayName: user.displayName, inviteCode: "" },
@@ -42,7 +47,13 @@ export function WelcomeScreen(): ReactNode {
 
   return (
     <Screen title={t("account.welcome.title")}>
-      <TitleRow title={t("account.welcome.title")} />
+      <Column gap="none">
+        <TitleRow title={t("account.welcome.title")} />
+        <AppText color="muted">{t("account.welcome.signedInAs", { email: user.email })}</AppText>
+      </Column>
+      {closedRequestGroupName ? (
+        <Note tone="warning" text={t("account.welcome.requestClosed", { name: closedRequestGroupName })} />
+      ) : null}
       <TextField
         control={control}
         name="displayName"

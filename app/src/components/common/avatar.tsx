@@ -1,12 +1,12 @@
 import type { ReactNode } from "react";
 import { useColors } from "../../hooks/common/use-colors";
+import { getInitials } from "../../utils/initials";
 import { AppText } from "./app-text";
 import { Column } from "./layout";
 
 export function Avatar({ name, large }: { name: string; large?: boolean }): ReactNode {
   const colors = useColors();
   const size = large ? 64 : 44;
-  const letters = name.split(/\s+/).flatMap((word) => /\p{L}/u.exec(word) ?? []);
   return (
     <Column
       aria-hidden
@@ -15,7 +15,7 @@ export function Avatar({ name, large }: { name: string; large?: boolean }): Reac
       style={{ width: size, height: size, borderRadius: size, backgroundColor: colors.sand }}
     >
       <AppText variant={large ? "title" : "strong"} color="quiet" allowFontScaling={false}>
-        {[letters[0], letters.slice(1).at(-1)].join("").toUpperCase()}
+        {getInitials(name)}
       </AppText>
     </Column>
   );

@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 import { BackHandler, Platform, Pressable, ScrollView, StyleSheet, View } from "react-native";
 import { RADIUS, SPACE } from "../../constants/theme";
 import { useColors } from "../../hooks/common/use-colors";
+import { useTapHandler } from "../../hooks/common/use-tap-handler";
 import { useScreenFocused } from "../../hooks/routing/use-screen-focused";
 import { AppText } from "./app-text";
 import { IconButton } from "./icon-button";
@@ -25,11 +26,12 @@ interface Props {
 export function Dialog({ title, onClose, buttons, scrollable = true, children }: Props): ReactNode {
   const colors = useColors();
   const focused = useScreenFocused();
+  const handleScrimTap = useTapHandler(onClose);
   if (!focused) return null;
   return (
     <ModalPortal>
       <SafeAreaView style={[styles.fill, { backgroundColor: colors.scrim }]}>
-        <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
+        <Pressable aria-hidden tabIndex={-1} onPress={handleScrimTap} style={StyleSheet.absoluteFill} />
         <KeyboardClear style={styles.frame}>
           <Panel title={title} onClose={onClose}>
             {scrollable ? (
@@ -81,8 +83,8 @@ function Panel({ title, onClose, children }: Props): ReactNode {
       tabIndex={-1}
       style={[styles.panel, { backgroundColor: colors.card }]}
     >
-      <Row style={styles.heading}>
-        <AppText variant="heading" role="heading" grow>
+      <Row align="flex-start" style={styles.heading}>
+        <AppText variant="heading" role="heading" grow style={styles.title}>
           {title}
         </AppText>
         <IconButton icon="close" label={t("common.close")} onPress={onClose} />
@@ -98,6 +100,7 @@ const styles = StyleSheet.create({
   frame: { flex: 1, alignItems: "center", justifyContent: "center", margin: SPACE.sm, pointerEvents: "box-none" },
   panel: { width: "100%", maxWidth: 460, outlineStyle: "solid", flexShrink: 1, borderRadius: RADIUS, outlineWidth: 0 },
   heading: { padding: SPACE.xs, paddingLeft: SPACE.lg },
+  title: { paddingVertical: SPACE.md },
   content: { gap: SPACE.md, paddingHorizontal: SPACE.lg, paddingBottom: SPACE.lg },
   buttons: { paddingHorizontal: SPACE.lg, paddingBottom: SPACE.lg },
 });

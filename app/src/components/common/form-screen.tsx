@@ -3,9 +3,11 @@ import { useFormState, type FieldValues } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { AccessibilityInfo } from "react-native";
 import type { AppForm } from "../../hooks/form/use-app-form";
+import { InvalidFieldsContext, useScrollToError } from "../../hooks/form/use-scroll-to-error";
 import { describeError } from "../../i18n/describe";
 import { AppText } from "./app-text";
 import { Button } from "./button";
+import { Column } from "./layout";
 import { Screen, type ScreenProps } from "./screen";
 import { Note } from "./status";
 
@@ -58,7 +60,8 @@ export function FormScreen<Values extends FieldValues, Valid>({
   ...submit
 }: SubmitProps<Values, Valid> & ScreenProps): ReactNode {
   const { t } = useTranslation();
-  const { errors } = useFormState({ control: submit.form.control });
+  const { errors, submitCount } = useFormState({ control: submit.form.control });
+  const { invalidFields, scrollRef, contentRef } = useScrollToError(submitCount);
   const buttons = (
     <>
       {Object.keys(errors).length > 0 && (
@@ -71,8 +74,16 @@ export function FormScreen<Values extends FieldValues, Valid>({
     </>
   );
   return (
-    <Screen title={title} actions={actions} width={width} fill={fill} footer={buttons}>
-      {children}
+    <Screen title={title} actions={actions} width={width} fill={fill} footer={buttons} scrollRef={scrollRef}>
+      <InvalidFieldsContext value={invalidFields}>
+        {fill ? (
+          children
+        ) : (
+          <Column ref={contentRef} collapsable={false}>
+            {children}
+          </Column>
+        )}
+      </InvalidFieldsContext>
     </Screen>
   );
 }

@@ -1,6 +1,11 @@
-import type { PropsWithChildren, ReactNode } from "react";
+import type { PropsWithChildren, ReactNode, Ref } from "react";
 import type { ScrollViewProps, ViewProps } from "react-native";
-import { KeyboardAvoidingView, KeyboardAwareScrollView, KeyboardProvider } from "react-native-keyboard-controller";
+import {
+  KeyboardAvoidingView,
+  KeyboardAwareScrollView,
+  KeyboardProvider,
+  type KeyboardAwareScrollViewRef,
+} from "react-native-keyboard-controller";
 
 /** Fits a validation message and a button below the focused input. */
 const MIN_BOTTOM_OFFSET = 120;
@@ -9,6 +14,7 @@ const VALIDATION_MESSAGE_HEIGHT = 56;
 export interface KeyboardScrollProps extends ScrollViewProps {
   /** The height of a footer between the scroll view and the keyboard. */
   footerHeight?: number;
+  ref?: Ref<KeyboardAwareScrollViewRef>;
 }
 
 export function KeyboardRoot({ children }: PropsWithChildren): ReactNode {

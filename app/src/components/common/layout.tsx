@@ -1,4 +1,4 @@
-import type { ReactNode } from "react";
+import type { ReactNode, Ref } from "react";
 import { View, type ViewProps, type ViewStyle } from "react-native";
 import { SPACE, type Space } from "../../constants/theme";
 
@@ -8,6 +8,7 @@ interface Props extends ViewProps {
   justify?: ViewStyle["justifyContent"];
   /** Takes the free space of its parent. */
   grow?: boolean;
+  ref?: Ref<View>;
 }
 
 export function Column({ gap = "md", align, justify, grow, style, ...props }: Props): ReactNode {

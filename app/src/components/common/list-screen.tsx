@@ -1,7 +1,7 @@
 import { FlashList } from "@shopify/flash-list";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { Platform, StyleSheet, View } from "react-native";
 import { SPACE } from "../../constants/theme";
 import { usePress } from "../../hooks/common/use-press";
 import type { Read } from "../../hooks/data/use-read";
@@ -53,6 +53,7 @@ export function ListScreen<Item extends { id: string }>({
         refreshing={refresh.busy}
         maintainVisibleContentPosition={{ disabled: true }}
         keyboardShouldPersistTaps="handled"
+        tabIndex={Platform.OS === "web" ? 0 : undefined}
       />
     </Screen>
   );

@@ -1,7 +1,8 @@
 import { useAtomValue } from "jotai";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { questionAtom } from "../../atoms/feedback-atoms";
+import { cancelScreenQuestion, questionAtom } from "../../atoms/feedback-atoms";
+import { useOnRouteChange } from "../../hooks/routing/use-on-route-change";
 import { AppText } from "./app-text";
 import { Button } from "./button";
 import { Dialog } from "./dialog";
@@ -10,6 +11,7 @@ import { Dialog } from "./dialog";
 export function QuestionDialog(): ReactNode {
   const { t } = useTranslation();
   const question = useAtomValue(questionAtom);
+  useOnRouteChange(cancelScreenQuestion);
   if (!question) return null;
   const { title, message, confirmLabel, cancelLabel = t("common.cancel"), destructive, answer } = question;
   const buttons = (

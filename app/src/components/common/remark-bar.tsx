@@ -9,9 +9,6 @@ import { Button } from "./button";
 import { Icon } from "./icon";
 import { Row } from "./layout";
 
-const SHORT_MS = 4_000;
-const LONG_MS = 9_000;
-
 /** The snackbar. It lies above a screen's footer and lets taps through, so it never blocks a button. */
 export function RemarkBar(): ReactNode {
   const colors = useColors();
@@ -20,7 +17,7 @@ export function RemarkBar(): ReactNode {
   useEffect(() => {
     if (!remark) return;
     AccessibilityInfo.announceForAccessibility(remark.text);
-    const timer = setTimeout(() => setRemark(null), remark.failed || remark.action ? LONG_MS : SHORT_MS);
+    const timer = setTimeout(() => setRemark(null), remark.expiresAt - Date.now());
     return () => clearTimeout(timer);
   }, [remark, setRemark]);
 

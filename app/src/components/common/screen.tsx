@@ -8,7 +8,7 @@ import { useNavigate } from "../../hooks/routing/use-navigate";
 import { useScreenFocused } from "../../hooks/routing/use-screen-focused";
 import { AppText } from "./app-text";
 import { IconButton } from "./icon-button";
-import { KeyboardClear, KeyboardScroll } from "./keyboard";
+import { KeyboardClear, KeyboardScroll, type KeyboardScrollProps } from "./keyboard";
 import { Column, Row } from "./layout";
 import { RemarkBar } from "./remark-bar";
 
@@ -24,6 +24,7 @@ export interface ScreenProps {
   width?: keyof typeof COLUMN;
   /** The children fill the screen, with no padding or scrolling: a map, a list or a player. */
   fill?: boolean;
+  scrollRef?: KeyboardScrollProps["ref"];
   children?: ReactNode;
 }
 
@@ -31,7 +32,7 @@ export function columnStyle(width: ScreenProps["width"] = "column"): ViewStyle {
   return { width: "100%", maxWidth: COLUMN[width], alignSelf: "center", paddingHorizontal: SPACE.md };
 }
 
-export function Screen({ title, actions, footer, width, fill, children }: ScreenProps): ReactNode {
+export function Screen({ title, actions, footer, width, fill, scrollRef, children }: ScreenProps): ReactNode {
   const { t } = useTranslation();
   const colors = useColors();
   const { back } = useNavigate();
@@ -64,7 +65,11 @@ export function Screen({ title, actions, footer, width, fill, children }: Screen
         {fill ? (
           children
         ) : (
-          <KeyboardScroll footerHeight={footerHeight} contentContainerStyle={[columnStyle(width), styles.content]}>
+          <KeyboardScroll
+            ref={scrollRef}
+            footerHeight={footerHeight}
+            contentContainerStyle={[columnStyle(width), styles.content]}
+          >
             {children}
           </KeyboardScroll>
         )}

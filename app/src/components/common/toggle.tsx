@@ -34,7 +34,7 @@ export function Toggle({ label, hint, value, onChange, role = "switch", disabled
       style={[styles.row, role === "switch" && styles.markLast]}
     >
       <Icon name={value ? on : off} color={value ? "primary" : "muted"} size={size} />
-      <Column gap="none" grow>
+      <Column gap="none" grow style={styles.labels}>
         <AppText>{label}</AppText>
         {hint ? <AppText variant="small">{hint}</AppText> : null}
       </Column>
@@ -44,5 +44,6 @@ export function Toggle({ label, hint, value, onChange, role = "switch", disabled
 
 const styles = StyleSheet.create({
   row: { flexDirection: "row", alignItems: "center", gap: SPACE.md },
+  labels: { paddingVertical: SPACE.xs },
   markLast: { flexDirection: "row-reverse" },
 });

@@ -71,8 +71,8 @@ export function MoreScreen(): ReactNode {
       )}
       {isMember && <Menu title={t("common.more.hunting")} entries={HUNTING} />}
       {isMember && <Menu title={t("common.more.group")} entries={GROUP} />}
-      <Menu title={t("common.more.app")} entries={APP} counts={{ Outbox: unsent }} />
       {isAdmin && <Menu title={t("common.more.administration")} entries={ADMINISTRATION} />}
+      <Menu title={t("common.more.app")} entries={APP} counts={{ Outbox: unsent }} />
     </Screen>
   );
 }

@@ -6,6 +6,8 @@ import { useTranslation } from "react-i18next";
 import { confirm } from "../../atoms/feedback-atoms";
 import { useRecord } from "../../hooks/data/use-read";
 import { send } from "../../hooks/data/write";
+import { useNavigate } from "../../hooks/routing/use-navigate";
+import { useUser } from "../../hooks/session/use-user";
 import { Button } from "../common/button";
 import { Card } from "../common/card";
 import { FactsCard } from "../common/facts-card";
@@ -13,6 +15,7 @@ import { Loaded } from "../common/loaded";
 import { Screen } from "../common/screen";
 import { Section } from "../common/section";
 import { Toggle } from "../common/toggle";
+import { JoinRequestButtons } from "./join-request-buttons";
 
 export function MemberScreen({ id }: { id: string }): ReactNode {
   const { t } = useTranslation();
@@ -27,26 +30,41 @@ export function MemberScreen({ id }: { id: string }): ReactNode {
 function MemberDetails({ member }: { member: Member }): ReactNode {
   const { t } = useTranslation();
   const { id, displayName: name, email, status } = member;
-  const change = (body: MemberChanges): Promise<unknown> =>
-    send(memberRoutes.update, { params: { id }, body }, t("common.saved"));
+  const { back } = useNavigate();
+  const isCurrentUser = useUser().id === id;
+
+  async function updateMember(body: MemberChanges, successMessage: string): Promise<void> {
+    await send(memberRoutes.update, { params: { id }, body }, successMessage);
+  }
 
   async function changeRole(role: Role): Promise<void> {
+    if (role === member.role) return;
+    const values = { name, role: t(`members.roles.${role}`) };
     const question = {
-      title: t("members.roleQuestion", { name, role: t(`members.roles.${role}`) }),
+      title: t("members.roleQuestion", values),
       message: t(`members.roleHints.${role}`),
       confirmLabel: t("members.changeRole"),
     };
-    if (role !== member.role && (await confirm(question))) await change({ role });
+    if (await confirm(question)) await updateMember({ role }, t("members.roleChanged", values));
   }
 
-  async function block(): Promise<void> {
+  async function blockMember(): Promise<void> {
     const question = {
       title: t("members.blockQuestion", { name }),
       message: t("members.blockMessage"),
       confirmLabel: t("members.block"),
       destructive: true,
     };
-    if (await confirm(question)) await change({ status: "blocked" });
+    if (await confirm(question)) await updateMember({ status: "blocked" }, t("members.blocked", { name }));
+  }
+
+  async function unblockMember(): Promise<void> {
+    const question = {
+      title: t("members.unblockQuestion", { name }),
+      message: t("members.unblockMessage"),
+      confirmLabel: t("members.unblock"),
+    };
+    if (await confirm(question)) await updateMember({ status: "active" }, t("members.approved", { name }));
   }
 
   return (
@@ -57,13 +75,8 @@ function MemberDetails({ member }: { member: Member }): ReactNode {
           { label: t("members.status"), value: t(`members.statuses.${status}`) },
         ]}
       />
-      {status !== "active" && (
-        <Button
-          icon="check"
-          label={t(status === "pending" ? "members.approve" : "members.unblock")}
-          onPress={() => change({ status: "active" })}
-        />
-      )}
+      {status === "pending" && <JoinRequestButtons member={member} onDeclined={back} />}
+      {status === "blocked" && <Button icon="check" label={t("members.unblock")} onPress={unblockMember} />}
       <Section title={t("members.role")}>
         <Card role="radiogroup" aria-label={t("members.role")}>
           {roles.options.map((role) => (
@@ -78,7 +91,9 @@ function MemberDetails({ member }: { member: Member }): ReactNode {
           ))}
         </Card>
       </Section>
-      {status !== "blocked" && <Button look="danger" icon="cancel" label={t("members.block")} onPress={block} />}
+      {status !== "blocked" && !isCurrentUser && (
+        <Button look="danger" icon="cancel" label={t("members.block")} onPress={blockMember} />
+      )}
     </>
   );
 }

@@ -8,6 +8,7 @@ import { confirm } from "../../atoms/feedback-atoms";
 import { useList } from "../../hooks/data/use-read";
 import { send } from "../../hooks/data/write";
 import { useNavigate } from "../../hooks/routing/use-navigate";
+import { AppText } from "../common/app-text";
 import { Button } from "../common/button";
 import { EmptyState } from "../common/empty-state";
 import { SearchInput } from "../common/input";
@@ -31,6 +32,7 @@ export function MembersScreen(): ReactNode {
     .sort(byStatusThenName);
   const pending = members?.filter(({ status }) => status === "pending") ?? [];
   const count = pending.length;
+  const activeCount = read.data?.filter(({ status, role }) => status === "active" && role !== "advertiser").length;
 
   async function approveAll(): Promise<void> {
     const message = t("members.approveAllMessage", { names: pending.map(({ displayName }) => displayName).join(", ") });
@@ -52,6 +54,9 @@ export function MembersScreen(): ReactNode {
       header={
         <>
           <SearchInput label={t("members.search")} value={search} onChange={setSearch} />
+          {activeCount !== undefined && !search && (
+            <AppText variant="small">{t("members.activeCount", { count: activeCount })}</AppText>
+          )}
           {count > 1 && (
             <Button look="secondary" icon="check-all" label={t("members.approveAll", { count })} onPress={approveAll} />
           )}

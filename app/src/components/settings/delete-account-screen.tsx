@@ -8,6 +8,7 @@ import { deleteAccount } from "../../hooks/session/account-actions";
 import { useMay, useUser } from "../../hooks/session/use-user";
 import { Button } from "../common/button";
 import { FactsCard } from "../common/facts-card";
+import { Loaded } from "../common/loaded";
 import { Screen } from "../common/screen";
 import { Note } from "../common/status";
 
@@ -17,7 +18,8 @@ export function DeleteAccountScreen(): ReactNode {
   const user = useUser();
   const isMember = useMay("member");
   const isAdmin = useMay("admin");
-  const others = useList(memberRoutes.list).data?.filter(({ id, status }) => id !== user.id && status === "active");
+  const members = useList(memberRoutes.list);
+  const others = members.data?.filter(({ id, status }) => id !== user.id && status === "active");
   const lastAdmin = others?.every(({ role }) => role !== "admin");
   const needsSuccessor = lastAdmin && others?.some(({ role }) => role === "member");
   const dissolves = lastAdmin && !needsSuccessor;
@@ -58,6 +60,7 @@ export function DeleteAccountScreen(): ReactNode {
       ) : (
         <Note tone="warning" text={warning} />
       )}
+      {isAdmin && <Loaded read={members}>{() => null}</Loaded>}
     </Screen>
   );
 }

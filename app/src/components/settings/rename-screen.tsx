@@ -25,6 +25,7 @@ export function RenameScreen(): ReactNode {
         name="displayName"
         autoCapitalize="words"
         label={t(role === "advertiser" ? "account.business.name" : "account.name")}
+        onSubmitEditing={() => form.submit()}
       />
     </FormScreen>
   );

@@ -28,6 +28,7 @@ export function useOutboxSending(): void {
         message,
         confirmLabel: t("outbox.open"),
         cancelLabel: t("common.later"),
+        keepOnNavigation: true,
       })
     )
       open("Outbox");

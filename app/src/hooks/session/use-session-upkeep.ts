@@ -3,6 +3,7 @@ import { useEffect, useState } from "react";
 import { updateSessionUser } from "../../atoms/session-atoms";
 import type { Preload } from "../data/preload";
 import { useRead } from "../data/use-read";
+import { useLanguageSync } from "./use-language-sync";
 import { useOnResume } from "./use-on-resume";
 import { useMay, useUser } from "./use-user";
 
@@ -24,6 +25,8 @@ export function useSessionUpkeep(preloads: Preload[]): void {
     // A cached answer may be older than the session's copy.
     if (data && updatedAt >= mountedAt) void updateSessionUser(data);
   }, [data, updatedAt, mountedAt]);
+
+  useLanguageSync(updatedAt);
 
   useOnResume(() => {
     const { group } = user;

@@ -1,6 +1,7 @@
 import { LIMITS } from "@waidkreis/contracts/rules/limits";
 import { DAY_MS, iso, millis, MINUTE_MS } from "@waidkreis/contracts/rules/time";
 import type { Language } from "@waidkreis/contracts/schemas/common";
+import { deleteExhaustedJobs } from "../../infrastructure/job-queue";
 import {
   deleteInvitationsExpiredBy,
   deleteWrongCodesBefore,
@@ -38,7 +39,7 @@ export const mailInvitation: Job<Invitation & { to: string; language: Language }
     mailer.send({ to, ...invitationMail(language, settings.PUBLIC_URL, invitation) }),
 };
 
-const sweepSignIns: Job = {
+export const sweepSignIns: Job<void> = {
   name: "sweep_sign_ins",
   schedule: "10 * * * *",
   async run({ db, now }) {
@@ -47,6 +48,7 @@ const sweepSignIns: Job = {
     await deleteWrongCodesBefore(db, daysAgo(1));
     await deleteInvitationsExpiredBy(db, daysAgo(0));
     await deleteSessionsUnusedSince(db, daysAgo(LIMITS.sessionDays));
+    await deleteExhaustedJobs(db);
   },
 };
 

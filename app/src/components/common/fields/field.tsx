@@ -2,6 +2,7 @@ import type { ReactNode } from "react";
 import type { Control, FieldPath, FieldValues } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
+import { useFieldViewRef } from "../../../hooks/form/use-scroll-to-error";
 import { describeProblem } from "../../../i18n/describe";
 import { AppText } from "../app-text";
 import { Column } from "../layout";
@@ -30,8 +31,9 @@ export function Field({
   children,
 }: FrameProps & { problem?: string; children: ReactNode }): ReactNode {
   const { t } = useTranslation();
+  const viewRef = useFieldViewRef(Boolean(problem));
   return (
-    <Column gap="xs" style={grow && styles.grow}>
+    <Column ref={viewRef} collapsable={false} gap="xs" style={grow && styles.grow}>
       <AppText variant="smallStrong" color="muted">
         {optional ? t("common.optional", { label }) : label}
       </AppText>

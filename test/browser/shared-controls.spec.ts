@@ -1,0 +1,48 @@
+import { reservationRoutes } from "@waidkreis/contracts/routes/reservations";
+import { button, expect, field, openTab, shown, test } from "./fixtures";
+import { groupWithHides } from "./hides";
+
+async function sendSecondClick(page) {
+  await page.mouse.down({ clickCount: 2 });
+  await page.mouse.up({ clickCount: 2 });
+}
+
+test("a double tap that opens a prefilled form does not submit it", async ({ server, visit }) => {
+  const { gisela, oak } = await groupWithHides(server);
+  const page = await visit(gisela, `/map/facilities/${oak.id}`);
+  await button(page, "Reservieren").click();
+  await expect(field(page, "Beginn")).toBeVisible();
+  await button(page, "Reservieren").hover();
+  await sendSecondClick(page);
+
+  await button(page, "Zurück").click();
+  await expect(page).toHaveURL(`/map/facilities/${oak.id}`);
+  expect((await gisela.call(reservationRoutes.mine)).items).toEqual([]);
+});
+
+test("the browser's back button cancels a question about the screen that it leaves", async ({ server, visit }) => {
+  const page = await visit((await server.foundGroup()).admin, "/more");
+  await button(page, "Einstellungen").click();
+  await button(page, /^Abmelden/).click();
+  await expect(page.getByRole("dialog")).toBeVisible();
+  await page.goBack();
+  await expect(page.getByRole("dialog")).toBeHidden();
+});
+
+test("a form scrolls to an invalid field that is not a text input", async ({ server, visit }) => {
+  const page = await visit(await server.addAdvertiser(), "/adverts/edit", { viewport: { width: 360, height: 560 } });
+  await field(page, "Überschrift").fill("Wildwannen");
+  await button(page, "Zur Prüfung einreichen").click();
+  await expect(page.getByRole("alert")).toBeInViewport();
+});
+
+test("navigation does not restart the snackbar's timeout", async ({ server, visit }) => {
+  const page = await visit((await server.foundGroup()).admin, "/more/settings/name");
+  await field(page, "Dein Name").fill("Heinz");
+  await button(page, "Speichern").click();
+  await expect(shown(page, "Gespeichert.")).toBeVisible();
+  await page.clock.setFixedTime(Date.now() + 5_000);
+  await openTab(page, "Termine");
+  await expect(shown(page, "Keine Termine geplant")).toBeVisible();
+  await expect(shown(page, "Gespeichert.")).toBeHidden({ timeout: 2_000 });
+});
