@@ -3,8 +3,11 @@ WORKDIR /waidkreis
 COPY . .
 ENV EXPO_NO_TELEMETRY=1
 RUN npm ci && npm run build
-# Leaves only what the backend needs to run.
-RUN rm -rf node_modules */node_modules && npm ci --omit=dev --workspace backend
+# Leaves only what the backend needs to run. Despite --omit=dev, npm follows the backend's devDependency on the dev
+# workspace and installs the app's packages, so the devDependencies are deleted first.
+RUN rm -rf node_modules */node_modules \
+  && npm pkg delete devDependencies --workspace backend \
+  && npm ci --omit=dev --workspace backend
 
 FROM node:22-slim
 WORKDIR /waidkreis

@@ -31,7 +31,7 @@ export function AppText({ variant = "body", color, center, grow, style, ...props
 }
 
 const styles = StyleSheet.create({
-  text: { flexShrink: 1, maxWidth: "100%" },
+  text: { flexShrink: 1, minWidth: 0, maxWidth: "100%" },
   center: { textAlign: "center" },
   grow: { flex: 1 },
 });

@@ -71,7 +71,10 @@ function Panel({ title, onClose, children }: Props): ReactNode {
     const opener = document.activeElement as HTMLElement | null;
     if (!element.contains(opener)) element.focus();
     element.addEventListener("keyup", ({ key }) => key === "Escape" && close());
-    return () => opener?.focus({ preventScroll: true });
+    return () => {
+      // A dialog that replaces this one may already have focused its input.
+      if (document.activeElement === document.body) opener?.focus({ preventScroll: true });
+    };
   }, []);
 
   return (

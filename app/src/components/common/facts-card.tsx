@@ -12,13 +12,20 @@ export interface Fact {
   wide?: boolean;
 }
 
+/** A longer value takes both columns, where it breaks at spaces and not inside a word. */
+const MAX_HALF_WIDTH_LENGTH = 24;
+
 export function FactsCard({ facts }: { facts: Fact[] }): ReactNode {
   return (
     <Card gap="md" padding="lg" style={styles.card}>
       {facts
         .filter(({ value }) => value)
         .map(({ label, value, wide }) => (
-          <Column key={label} gap="xs" style={wide ? styles.wide : styles.half}>
+          <Column
+            key={label}
+            gap="xs"
+            style={wide || String(value).length > MAX_HALF_WIDTH_LENGTH ? styles.wide : styles.half}
+          >
             <AppText variant="label">{label}</AppText>
             <AppText selectable>{value}</AppText>
           </Column>
