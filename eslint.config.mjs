@@ -35,6 +35,17 @@ const THROUGH_HOOKS = {
   message: "Components reach the server and the navigator through hooks.",
 };
 
+const MISSING_IN_HERMES = [
+  "toSorted",
+  "groupBy",
+  "fromAsync",
+  "DisplayNames",
+  "ListFormat",
+  "PluralRules",
+  "RelativeTimeFormat",
+  "Segmenter",
+];
+
 export default defineConfig([
   globalIgnores(["**/dist/", "**/.expo/", "**/test-results/", "data/"]),
   expo,
@@ -60,6 +71,16 @@ export default defineConfig([
     rules: {
       "@typescript-eslint/explicit-function-return-type": ["error", { allowExpressions: true }],
       "@typescript-eslint/no-non-null-assertion": "error",
+    },
+  },
+  {
+    files: ["app/src/**", "contracts/src/**"].map((directory) => `${directory}/*.{ts,tsx}`),
+    ignores: TESTS,
+    rules: {
+      "no-restricted-properties": [
+        "error",
+        ...MISSING_IN_HERMES.map((property) => ({ property, message: "Hermes does not implement this built-in." })),
+      ],
     },
   },
   restrict("contracts/src", {

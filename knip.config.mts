@@ -22,9 +22,9 @@ export default {
     contracts: { includeEntryExports: true },
     dev: { entry: ["server/import-worker.js"], includeEntryExports: true, ignoreDependencies: APP_DEPENDENCIES },
     test: {
-      entry: ["bench/*.ts", "native/*.test.ts", "screens/*.test.tsx", "tour/features/*.ts"],
-      // jest-expo provides the two Babel packages.
-      ignoreDependencies: [...APP_DEPENDENCIES, "babel-jest", "babel-preset-expo"],
+      entry: ["bench/*.ts", "native/*.test.ts", "memory-api/__tests__/*", "screens/*.test.tsx", "tour/features/*.ts"],
+      // jest-expo provides the two Babel packages. abort-controller is React Native's own polyfill.
+      ignoreDependencies: [...APP_DEPENDENCIES, "abort-controller", "babel-jest", "babel-preset-expo"],
     },
   },
 } satisfies KnipConfig;

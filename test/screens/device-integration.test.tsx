@@ -174,6 +174,17 @@ describe("keyboard", () => {
   });
 });
 
+test("the snackbar on the sign-in screen is positioned within the safe area's padding", async () => {
+  await launchApp();
+  await enterText("E-Mail-Adresse", users.member.email);
+  await pressControl("Anmeldelink senden");
+  await pressControl("Erneut senden");
+  const [safeArea] = findHostElements(({ type }) => type === "RNCSafeAreaView");
+  expect(safeArea).toContainElement(screen.getByText("Eine neue E-Mail ist unterwegs."));
+  // An absolutely positioned direct child would ignore the padding.
+  expect(safeArea.children.map(({ props }) => props.style)).toEqual([{ flex: 1 }]);
+});
+
 describe("screen readers", () => {
   test("cannot reach the screen behind a dialog until it closes", async () => {
     await launchScreen(users.member, "ReportDefect", { id: ids.stand });
