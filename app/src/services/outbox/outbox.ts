@@ -64,7 +64,7 @@ export function createOutbox({ storage, transport, onItems, onProgress }: Outbox
     const items = await storage.list();
     const item = items.find((candidate) => candidate.id === id);
     if (!item) return { state: "sent", answer: undefined };
-    if (waitsForEarlier(item, items) || !(await transport.reachable())) return WAITING;
+    if (waitsForEarlier(item, items)) return WAITING;
 
     async function note(changes: Partial<OutboxItem>): Promise<void> {
       if (signal.aborted || !(await change(id, changes))) throw new Error("The item was discarded.");
@@ -87,13 +87,17 @@ export function createOutbox({ storage, transport, onItems, onProgress }: Outbox
     }
   }
 
+  /** The probe can last a whole timeout, so it runs before the item is locked and read: the user may edit it meanwhile. */
+  async function probeAndAttempt(id: string, signal: AbortSignal): Promise<Outcome> {
+    if (!(await transport.reachable())) return WAITING;
+    return (await exclusively(id, () => attempt(id, signal))) ?? WAITING;
+  }
+
   function send(id: string): Promise<Outcome> {
     const underWay = running.get(id);
     if (underWay) return underWay.outcome;
     const controller = new AbortController();
-    const outcome = exclusively(id, () => attempt(id, controller.signal))
-      .then((result) => result ?? WAITING)
-      .finally(() => running.delete(id));
+    const outcome = probeAndAttempt(id, controller.signal).finally(() => running.delete(id));
     running.set(id, { outcome, abort: () => controller.abort() });
     return outcome;
   }

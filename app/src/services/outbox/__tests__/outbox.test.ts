@@ -187,3 +187,35 @@ test("an item that cannot be stored is not called queued", async () => {
   AsyncStorage.setItem.mockRejectedValueOnce(new Error("database or disk is full"));
   await expect(start(serverBehind()).put(post("lost"))).rejects.toMatchObject({ code: "deviceFull" });
 });
+
+describe("while a slow connection probe is pending", () => {
+  async function flushWithPendingProbe() {
+    const server = serverBehind();
+    let resolveProbe;
+    const probe = new Promise((resolve) => (resolveProbe = resolve));
+    server.transport.reachable = () => probe;
+    const outbox = start(server);
+    await outbox.put(post("sighting", [], "original"));
+    const flush = outbox.flush();
+    await quiet();
+    function completeProbe() {
+      resolveProbe(true);
+      return flush;
+    }
+    return { server, outbox, completeProbe };
+  }
+
+  test("an item that is opened for editing is not sent", async () => {
+    const { server, outbox, completeProbe } = await flushWithPendingProbe();
+    outbox.hold("sighting");
+    await completeProbe();
+    expect(server.sends).toEqual([]);
+  });
+
+  test("an item that is replaced is sent in its new version", async () => {
+    const { server, outbox, completeProbe } = await flushWithPendingProbe();
+    await outbox.put(post("sighting", [], "edited"));
+    await completeProbe();
+    expect(server.sends).toEqual(["POST edited"]);
+  });
+});
