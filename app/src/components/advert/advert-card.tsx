@@ -37,7 +37,7 @@ export function AdvertCard({ advert, picture, action, children }: Props): ReactN
         <Row>
           <StatusTag icon="storefront-outline" text={t("adverts.advert")} />
         </Row>
-        <AppText variant="small" grow>
+        <AppText variant="small" grow style={styles.advertiserName}>
           {dotted(advertiserName, distance)}
         </AppText>
         {action}
@@ -56,6 +56,7 @@ export function AdvertCard({ advert, picture, action, children }: Props): ReactN
 
 const styles = StyleSheet.create({
   sender: { minHeight: TARGET, paddingLeft: SPACE.md, paddingRight: SPACE.xs },
+  advertiserName: { paddingVertical: SPACE.sm },
   picture: { aspectRatio: 16 / 9, marginBottom: SPACE.md },
   pictureBeside: { width: "40%", marginLeft: SPACE.md, borderRadius: RADIUS },
   horizontal: { flexDirection: "row", alignItems: "flex-start" },

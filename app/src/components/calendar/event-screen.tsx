@@ -17,12 +17,12 @@ import { AppText } from "../common/app-text";
 import { Button } from "../common/button";
 import { Card } from "../common/card";
 import { FactsCard } from "../common/facts-card";
-import { Icon } from "../common/icon";
-import { Column, Row } from "../common/layout";
+import { Column } from "../common/layout";
 import { LinkedText } from "../common/linked-text";
 import { Loaded } from "../common/loaded";
 import { Screen } from "../common/screen";
 import { Section } from "../common/section";
+import { StatusTag } from "../common/status";
 import { PlanSection } from "../hunts/plan-section";
 import { QueuedItems } from "../outbox/queued-items";
 import { ReplyCard } from "./reply-card";
@@ -55,15 +55,12 @@ function EventDetail({ event, refetch }: { event: GroupEvent; refetch(): Promise
 
   return (
     <>
-      <Row gap="md">
-        <Icon name={kind.icon} color="primary" size={36} />
-        <Column gap="none" grow>
-          {kind.label && kind.label !== title ? <AppText variant="label">{kind.label}</AppText> : null}
-          <AppText variant="title" role="heading">
-            {title}
-          </AppText>
-        </Column>
-      </Row>
+      <Column gap="xs">
+        {kind.label && kind.label !== title ? <StatusTag icon={kind.icon} text={kind.label} /> : null}
+        <AppText variant="title" role="heading" aria-level={2}>
+          {title}
+        </AppText>
+      </Column>
       <FactsCard
         facts={[
           { label: t("events.when"), value: whenOf(event, format, t), wide: true },

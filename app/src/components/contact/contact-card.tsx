@@ -4,6 +4,7 @@ import { AppText } from "../common/app-text";
 import { Avatar } from "../common/avatar";
 import { Card } from "../common/card";
 import { Column, Row } from "../common/layout";
+import { LinkedText } from "../common/linked-text";
 import { ReachButtons } from "./reach-buttons";
 
 interface Props {
@@ -15,20 +16,16 @@ interface Props {
 
 export function ContactCard({ contact: { name, note, phone, email }, caption, action }: Props): ReactNode {
   return (
-    <Card gap="md">
+    <Card>
       <Row gap="md">
         <Avatar name={name} />
         <Column gap="none" grow>
           {caption ? <AppText variant="label">{caption}</AppText> : null}
           <AppText variant="strong">{name}</AppText>
-          {note ? (
-            <AppText variant="small" selectable>
-              {note}
-            </AppText>
-          ) : null}
         </Column>
         {action}
       </Row>
+      {note ? <LinkedText text={note} /> : null}
       <ReachButtons phone={phone} email={email} />
     </Card>
   );

@@ -63,7 +63,7 @@ export function ContactsScreen(): ReactNode {
           {heading && (
             <Row style={styles.heading}>
               <Icon name={heading.icon} color="primary" />
-              <AppText variant="heading" role="heading" aria-level={2}>
+              <AppText variant="heading" role="heading" aria-level={2} grow>
                 {heading.label}
               </AppText>
             </Row>

@@ -24,7 +24,7 @@ export function NoticeCard({ notice }: { notice: Notice }): ReactNode {
   const subject = dotted(name, detail);
   return (
     <ListCard icon={icon} title={t(`notices.kinds.${kind}`)} onPress={() => open(navigate, notice.targetId)}>
-      {subject ? <AppText>{subject}</AppText> : null}
+      {subject ? <AppText numberOfLines={4}>{subject}</AppText> : null}
       {at ? <AppText>{format.dayAndTime(at)}</AppText> : null}
       <Row wrap>
         {!notice.read && <StatusTag tone="good" icon="bell-ring-outline" text={t("notices.unread")} />}
