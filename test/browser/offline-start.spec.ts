@@ -5,10 +5,9 @@ import { startScratchServer } from "@waidkreis/dev/server/scratch-server";
 import { cp, readFile, rm, writeFile } from "node:fs/promises";
 import { join } from "node:path";
 import { deviceOf } from "../support/device";
-import { pathOf, settled } from "../tour/stop";
+import { navigateInApp, pathOf, settled } from "../tour/stop";
 import { stops } from "../tour/stops";
 import { button, expect, field, installed, INSTALLED, shown, test } from "./fixtures";
-import { navigateInApp } from "./screen-audit";
 
 test("a screen never opened paints from the cache while no request returns, and then revalidates", async ({
   server,

@@ -1,15 +1,5 @@
 import axe from "axe-core";
-import { pathOf, settled } from "../tour/stop";
-
-/** Navigates through the History API, which is faster than reloading the bundle. */
-export async function navigateInApp(page, path) {
-  await page.evaluate(async (url) => {
-    history.pushState(null, "", url);
-    dispatchEvent(new PopStateEvent("popstate"));
-    for (let frame = 0; frame < 3; frame++) await new Promise(requestAnimationFrame);
-  }, path);
-  await settled(page);
-}
+import { navigateInApp, pathOf, settled } from "../tour/stop";
 
 /** Runs in the page, so it cannot reference anything outside its body. */
 async function auditVisibleScreen() {

@@ -6,7 +6,7 @@ import type { Person } from "@waidkreis/dev/server/people";
 export async function deviceOf(
   browser: Browser,
   origin: string,
-  person: Person | undefined,
+  person: Pick<Person, "attempt" | "token"> | undefined,
   options: BrowserContextOptions = {},
 ): Promise<BrowserContext> {
   const me = await person?.attempt(accountRoutes.me);

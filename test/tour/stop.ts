@@ -39,3 +39,13 @@ export async function arriveAt(page: Page, stop: Stop, demo: Demo): Promise<void
   await settled(page);
   await stop.act?.(page);
 }
+
+/** Navigates through the History API, which is faster than reloading the bundle. */
+export async function navigateInApp(page: Page, path: string): Promise<void> {
+  await page.evaluate(async (url) => {
+    history.pushState(null, "", url);
+    dispatchEvent(new PopStateEvent("popstate"));
+    for (let frame = 0; frame < 3; frame++) await new Promise(requestAnimationFrame);
+  }, path);
+  await settled(page);
+}

@@ -1,13 +1,20 @@
 import type { FastifyReply, FastifyRequest } from "fastify";
 import { hash } from "node:crypto";
 
-/** Tags a read, and answers 304 if the caller has it already. The app keeps its own copy, so no browser may. */
-export function sendJson(request: FastifyRequest, reply: FastifyReply, answer: unknown): FastifyReply {
-  const json = Buffer.from(JSON.stringify(answer));
+const ETAG_LENGTH = 16;
+
+/** Omits the headers that only apply to a body. A refresh consists of dozens of these responses. */
+function sendNotModified(reply: FastifyReply): FastifyReply {
+  return reply.removeHeader("content-security-policy").removeHeader("x-content-type-options").status(304).send();
+}
+
+/** Sends `body` as JSON. A GET response carries an ETag, and is a 304 if `If-None-Match` contains it. */
+export function sendJson(request: FastifyRequest, reply: FastifyReply, body: unknown): FastifyReply {
+  const json = Buffer.from(JSON.stringify(body));
   if (request.method === "GET") {
-    const tag = hash("sha1", json, "base64url");
-    reply.header("etag", `W/"${tag}"`);
-    if (request.headers["if-none-match"]?.includes(tag)) return reply.status(304).send();
+    const etag = hash("sha1", json, "base64url").slice(0, ETAG_LENGTH);
+    reply.header("etag", `W/"${etag}"`);
+    if (request.headers["if-none-match"]?.includes(etag)) return sendNotModified(reply);
   }
   return reply.type("application/json; charset=utf-8").send(json);
 }
