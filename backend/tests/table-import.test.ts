@@ -60,7 +60,7 @@ describe("contacts", () => {
     expect(findings(found).join(", ")).toBe(
       "7: noName, 8: badPhone, 9: badEmail, 10: phoneRounded, 11: extraCells, 12: repeated, 13: tooLong",
     );
-    expect(found.problems[2].message).toBe('Row 9: "c(at)web" is no e-mail address.');
+    expect(found.problems[2].message).toBe('Row 9: "c(at)web" is not an e-mail address.');
   });
 
   test("a phone number that Excel stored as a number gets its 0 or + back, and the preview says so", async () => {

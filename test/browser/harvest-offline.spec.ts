@@ -84,6 +84,7 @@ test("the last free head turns the light red although the connection drops right
   await page.route("**/api/harvest/overview*", (route) => route.abort());
   await submit(page);
   await expect(shown(page, /^Gemeldet/)).toBeVisible();
+  await page.waitForURL("**/harvest/free");
   await page.reload();
   await expect(light(page, "rot")).toBeVisible();
   await expect(shown(page, "10 von 10")).toBeVisible();

@@ -55,6 +55,7 @@ test("a shot refused in the form is passed on whole, and an admin raises the tar
   await submit(page);
   await expect(page.getByRole("alert")).toContainText("10 von 10");
   await button(page, "An die Admins weitergeben").click();
+  await answer(page, "Ja, weitergeben");
   await expect(shown(page, "Entscheidung offen")).toBeVisible();
 
   const desk = await visit(admin, "/more/harvest/overview");
@@ -141,7 +142,7 @@ test("a carcass offers the right contact, and its place fills in the territory",
 
   await submit(page);
   await expect(page.getByRole("alert")).toHaveText("Wähle eine Altersklasse.");
-  await choose(page, "unbekannt");
+  await choose(page, "Unbekannt");
   await field(page, "Datum").fill("1.1.2099");
   await expect(page.getByRole("alert")).toHaveText("Das liegt in der Zukunft.");
   await field(page, "Datum").fill("3.11.24");

@@ -23,7 +23,7 @@ test("a new admin founds a group, imports a map and a member list and sets a tar
   await button(checklist, "Aus Datei").click();
   await chooseImportFile(page, "Revier.gpx", DISTRICT_GPX);
   await expect(shown(page, "keine geschlossene Grenze")).toBeVisible();
-  await button(page, /ohne erkennbare Art/).click();
+  await button(page, /Punkte ohne Art/).click();
   await choose(page, "Wildkamera");
   await page.getByRole("checkbox", { name: "Wietzendorfer Moor" }).click();
   await button(page, "5 Einträge übernehmen").click();

@@ -1,9 +1,8 @@
 import { hashKey } from "@tanstack/react-query";
 import { harvestRoutes } from "@waidkreis/contracts/routes/harvest";
 import { resourceOf, type Route, type RouteInput } from "@waidkreis/contracts/routes/route";
-import { lineFor, withReports } from "@waidkreis/contracts/rules/harvest-totals";
+import { countAddedShots, lineFor, withReports } from "@waidkreis/contracts/rules/harvest-totals";
 import type { HarvestLine, HarvestReport } from "@waidkreis/contracts/schemas/harvest";
-import { countAddedShots } from "../utils/harvest-form";
 import { findListed, itemsOf, pagesQuery, queryClient, readQuery, type Pages, type Tagged } from "./queries";
 
 const { overview, create, update, book } = harvestRoutes;

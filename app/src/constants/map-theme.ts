@@ -36,3 +36,6 @@ export const MARKER_SIZES = {
   caption: { width: 132, height: 20 },
   name: { width: 132, height: 56 },
 } as const;
+
+/** Keeps framed pins and their captions inside the map, and clear of its buttons. */
+export const PIN_FRAME_PADDING = 76;

@@ -1,10 +1,9 @@
 import { harvestProblems, withImplied } from "@waidkreis/contracts/rules/harvest-report";
-import { addedShots, type GameClass } from "@waidkreis/contracts/rules/harvest-totals";
-import { yearOfSeason } from "@waidkreis/contracts/rules/season";
+import type { GameClass } from "@waidkreis/contracts/rules/harvest-totals";
 import { ANY_CLASS, classesOf, type Species } from "@waidkreis/contracts/rules/species";
 import { clockOf, dayOf, instantAt, iso } from "@waidkreis/contracts/rules/time";
 import { day, instant } from "@waidkreis/contracts/schemas/common";
-import { harvestFacts, type HarvestFacts, type HarvestReport } from "@waidkreis/contracts/schemas/harvest";
+import { harvestFacts, type HarvestFacts } from "@waidkreis/contracts/schemas/harvest";
 import * as z from "zod";
 
 /** `origin` is the instant that the form began with. */
@@ -54,14 +53,4 @@ export function startingClass(species: Species, wished = ""): string {
 
 export function freshShot({ species, ageClass }: GameClass, territoryId: string | undefined): HarvestFacts {
   return { ...harvestFacts.parse({ species, territoryId, category: "shot", at: iso(Date.now()) }), ageClass };
-}
-
-type CountedReport = Pick<HarvestReport, "species" | "ageClass" | "category" | "count" | "status" | "season">;
-
-/** The shots that `report` adds to its season and class. `previous` is undefined for a new report. */
-export function countAddedShots(previous: CountedReport | undefined, report: CountedReport): number {
-  return addedShots(previous && { ...previous, seasonYear: yearOfSeason(previous.season) }, {
-    ...report,
-    seasonYear: yearOfSeason(report.season),
-  });
 }

@@ -9,7 +9,7 @@ import {
   newSafetyCheck,
   safetyCheck,
 } from "../schemas/facilities";
-import { collection, route, type Refusals } from "./route";
+import { collection, route } from "./route";
 
 const defectWrite = { access: "member", queues: true } as const;
 const checkWrite = { access: "admin", queues: true, outdates: ["facilities"] } as const;
@@ -43,5 +43,3 @@ export const facilityRoutes = {
   }),
   removeCheck: route({ ...checkWrite, method: "DELETE", path: "/safety-checks/:id", params: byId, response: done }),
 };
-
-export const facilityRefusals = {} as const satisfies Refusals;

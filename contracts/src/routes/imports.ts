@@ -29,8 +29,11 @@ export const importRoutes = {
 
 export const importRefusals = {
   importEmpty: [400, "The file is empty, or holds nothing to import."],
-  importNotAMap: [415, "This is no GPX, KML, KMZ or GeoJSON file. Export the map in one of these formats."],
-  importNotATable: [415, 'This is no .xlsx or CSV file, or it has a password. Save the list as .xlsx or "CSV UTF-8".'],
+  importNotAMap: [415, "This is not a GPX, KML, KMZ or GeoJSON file. Export the map in one of these formats."],
+  importNotATable: [
+    415,
+    'This is not an .xlsx or CSV file, or it has a password. Save the list as .xlsx or "CSV UTF-8".',
+  ],
   importNotUtf8: [
     400,
     'The file\'s encoding is not UTF-8, so umlauts would be garbled. Save it as UTF-8: in Excel, as .xlsx or "CSV UTF-8".',

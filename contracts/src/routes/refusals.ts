@@ -4,7 +4,6 @@ import { boardRefusals } from "./board";
 import { contactRefusals } from "./contacts";
 import { documentRefusals } from "./documents";
 import { eventRefusals } from "./events";
-import { facilityRefusals } from "./facilities";
 import { groupRefusals } from "./groups";
 import { harvestRefusals } from "./harvest";
 import { huntRefusals } from "./hunts";
@@ -38,7 +37,6 @@ export const refusals = {
   ...contactRefusals,
   ...documentRefusals,
   ...eventRefusals,
-  ...facilityRefusals,
   ...groupRefusals,
   ...harvestRefusals,
   ...huntRefusals,

@@ -1,4 +1,5 @@
 import type { HarvestFacts, HarvestLine, HarvestReport, HarvestTotals } from "../schemas/harvest";
+import { yearOfSeason } from "./season";
 import { ALL_SPECIES, classesOf, UNKNOWN_CLASS } from "./species";
 import { lightOf, type Quota } from "./traffic-light";
 
@@ -61,6 +62,16 @@ export function addedShots(before: Entry | undefined, after: Entry): number {
   const countedThere =
     before?.category === "shot" && before.seasonYear === after.seasonYear && classKey(before) === classKey(after);
   return bookedHeads(after) - (countedThere ? bookedHeads(before) : 0);
+}
+
+type CountedReport = Pick<HarvestReport, "species" | "ageClass" | "category" | "count" | "status" | "season">;
+
+/** `addedShots` for reports as the API returns them, with a season label. */
+export function countAddedShots(previous: CountedReport | undefined, report: CountedReport): number {
+  return addedShots(previous && { ...previous, seasonYear: yearOfSeason(previous.season) }, {
+    ...report,
+    seasonYear: yearOfSeason(report.season),
+  });
 }
 
 /** The sum of all targets, and the shots that count against them. */

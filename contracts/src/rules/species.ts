@@ -122,6 +122,6 @@ export function speciesName(species: Species, language: Language): string {
 }
 
 export function ageClassName(species: Species, ageClass: string, language: Language): string {
-  const [de, en] = CATALOGUE[species].classes[ageClass] ?? ["unbekannt", "unknown"];
+  const [de, en] = CATALOGUE[species].classes[ageClass] ?? ["Unbekannt", "Unknown"];
   return { de, en }[language];
 }

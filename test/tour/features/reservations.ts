@@ -23,6 +23,7 @@ export default [
     as: "admin",
     path: async (demo) => `${await reservePath(demo, "Leiter am Holzplatz")}?day=${demo.day(1)}&sit=evening`,
   },
+  { name: "reservations-defective", as: "member", path: (demo) => reservePath(demo, "Fuhrenkanzel") },
   { name: "reservations-mine", as: "member", path: "/more/reservations" },
   { name: "reservations-mine-empty", as: "founder", path: "/more/reservations" },
   { name: "reservations-out", as: "member", path: "/map/reservations/today" },

@@ -17,13 +17,15 @@ interface Props {
   onClose(): void;
   /** Buttons with `grow`. */
   buttons?: ReactNode;
+  /** For content that gains from a desk's width, such as a map. */
+  wide?: boolean;
   /** Set to false for content that handles drags. On iOS an enclosing scroll view cancels them. */
   scrollable?: boolean;
   children?: ReactNode;
 }
 
 /** Shows while it is rendered. Its children render outside the screen, so hooks that need one belong in the caller. */
-export function Dialog({ title, onClose, buttons, scrollable = true, children }: Props): ReactNode {
+export function Dialog({ title, onClose, buttons, wide, scrollable = true, children }: Props): ReactNode {
   const colors = useColors();
   const focused = useScreenFocused();
   const handleScrimTap = useTapHandler(onClose);
@@ -33,7 +35,7 @@ export function Dialog({ title, onClose, buttons, scrollable = true, children }:
       <SafeAreaView style={[styles.fill, { backgroundColor: colors.scrim }]}>
         <Pressable aria-hidden tabIndex={-1} onPress={handleScrimTap} style={StyleSheet.absoluteFill} />
         <KeyboardClear style={styles.frame}>
-          <Panel title={title} onClose={onClose}>
+          <Panel title={title} onClose={onClose} wide={wide}>
             {scrollable ? (
               <ScrollView tabIndex={0} keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
                 {children}
@@ -53,7 +55,7 @@ export function Dialog({ title, onClose, buttons, scrollable = true, children }:
   );
 }
 
-function Panel({ title, onClose, children }: Props): ReactNode {
+function Panel({ title, onClose, wide, children }: Props): ReactNode {
   const { t } = useTranslation();
   const colors = useColors();
   const panel = useRef<View>(null);
@@ -84,7 +86,7 @@ function Panel({ title, onClose, children }: Props): ReactNode {
       aria-modal
       aria-label={title}
       tabIndex={-1}
-      style={[styles.panel, { backgroundColor: colors.card }]}
+      style={[styles.panel, wide && styles.wide, { backgroundColor: colors.card }]}
     >
       <Row align="flex-start" style={styles.heading}>
         <AppText variant="heading" role="heading" grow style={styles.title}>
@@ -102,6 +104,7 @@ const styles = StyleSheet.create({
   shrink: { flexShrink: 1 },
   frame: { flex: 1, alignItems: "center", justifyContent: "center", margin: SPACE.sm, pointerEvents: "box-none" },
   panel: { width: "100%", maxWidth: 460, outlineStyle: "solid", flexShrink: 1, borderRadius: RADIUS, outlineWidth: 0 },
+  wide: { maxWidth: 900 },
   heading: { padding: SPACE.xs, paddingLeft: SPACE.lg },
   title: { paddingVertical: SPACE.md },
   content: { gap: SPACE.md, paddingHorizontal: SPACE.lg, paddingBottom: SPACE.lg },

@@ -5,15 +5,13 @@ import { checkDueOn } from "@waidkreis/contracts/rules/stand-condition";
 import type { Facility } from "@waidkreis/contracts/schemas/facilities";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { CONCERN_MARKS, FACILITY_ICONS } from "../../constants/facilities";
+import { FACILITY_ICONS } from "../../constants/facilities";
 import { useFormat } from "../../hooks/common/use-format";
 import { useRecord } from "../../hooks/data/use-read";
-import { useConcerns } from "../../hooks/facility/use-concerns";
 import { useTerritories } from "../../hooks/map/use-territories";
-import { useQueued } from "../../hooks/outbox/use-queued";
+import { useOccupancy } from "../../hooks/reservations/use-occupancy";
 import { useMay } from "../../hooks/session/use-user";
 import { attachmentsOf } from "../../services/attachment";
-import { subjectOf } from "../../services/outbox/outbox-item";
 import { FactsCard } from "../common/facts-card";
 import { Loaded } from "../common/loaded";
 import { Screen } from "../common/screen";
@@ -21,43 +19,11 @@ import { Section } from "../common/section";
 import { Note } from "../common/status";
 import { PlaceMap } from "../map/place-map";
 import { Gallery } from "../media/gallery";
-import { QueuedItems } from "../outbox/queued-items";
 import { FacilityReservations } from "../reservations/facility-reservations";
-import { DefectNote } from "./defect-note";
+import { ConditionNotes } from "./condition-notes";
 import { FacilityStrip } from "./facility-strip";
 import { ReserveButton } from "./reserve-button";
 import { SafetyChecks } from "./safety-checks";
-
-/** Whatever one should know before climbing up comes first. */
-function Warnings({ facility }: { facility: Facility }): ReactNode {
-  const { t } = useTranslation();
-  const { defects, concernsAbout } = useConcerns();
-  const own = defects.filter(({ facilityId }) => facilityId === facility.id);
-  const reported = useQueued(facilityRoutes.reportDefect).filter(({ input }) => input.body.facilityId === facility.id);
-  const changed = useQueued(facilityRoutes.update, facilityRoutes.remove, facilityRoutes.clearDefect).filter((item) =>
-    [facility, ...own].some(({ id }) => id === subjectOf(item)),
-  );
-
-  return (
-    <>
-      <QueuedItems items={[...changed, ...reported]} />
-      {facility.closed && (
-        <Note
-          tone="danger"
-          icon={CONCERN_MARKS.closed.icon}
-          title={t("facilities.closing.warning")}
-          text={facility.closedReason || t("facilities.closing.noReason")}
-        />
-      )}
-      {own.map((defect) => (
-        <DefectNote key={defect.id} defect={defect} />
-      ))}
-      {concernsAbout(facility).includes("overdue") && (
-        <Note tone="warning" icon={CONCERN_MARKS.overdue.icon} text={t("facilities.checks.overdue")} />
-      )}
-    </>
-  );
-}
 
 function FacilityDetail({ facility }: { facility: Facility }): ReactNode {
   const { t } = useTranslation();
@@ -65,11 +31,15 @@ function FacilityDetail({ facility }: { facility: Facility }): ReactNode {
   const isAdmin = useMay("admin");
   const territory = territoryAt(useTerritories(), facility);
   const { type, checkedOn, description, photoKeys } = facility;
+  const occupancy = useOccupancy().get(facility.id);
   const dueOn = checkDueOn(facility, format.timeZone);
 
   return (
     <>
-      <Warnings facility={facility} />
+      <ConditionNotes facility={facility} />
+      {occupancy?.state === "now" && (
+        <Note tone="warning" icon={occupancy.icon} title={t("map.filter.takenNow")} text={occupancy.text} />
+      )}
       <Gallery attachments={attachmentsOf(photoKeys)} />
       <FactsCard
         facts={[

@@ -23,11 +23,12 @@ export function ReportCard({ report, own }: { report: HarvestReport; own?: boole
   const format = useFormat();
   const words = useHarvestWords();
   const author = !own && (report.userName ?? t("harvest.deletedUser"));
+  const origin = dotted(report.territoryName, report.shooterName || author);
   return (
     <ListCard
       icon={report.roadKill ? "car-outline" : ICONS[report.category]}
       title={words.report(report)}
-      subtitle={dotted(format.dayAndTime(report.at), report.territoryName, report.shooterName || author)}
+      subtitle={[format.dayAndTime(report.at), origin].filter(Boolean).join("\n")}
       onPress={() => open("HarvestReport", { id: report.id })}
     >
       {report.status !== "booked" && <ReportStatus status={report.status} />}

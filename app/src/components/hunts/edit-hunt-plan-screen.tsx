@@ -3,12 +3,11 @@ import { huntRoutes } from "@waidkreis/contracts/routes/hunts";
 import { canReserve } from "@waidkreis/contracts/rules/slots";
 import { useMemo, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { FACILITY_ICONS } from "../../constants/facilities";
 import { useList, useRead } from "../../hooks/data/use-read";
 import { useStands } from "../../hooks/reservations/use-stands";
-import { EmptyState } from "../common/empty-state";
 import { Loaded } from "../common/loaded";
 import { Screen } from "../common/screen";
+import { NoStandsState } from "../reservations/no-stands-state";
 import { PlanForm } from "./plan-form";
 
 export function EditHuntPlanScreen({ id }: { id: string }): ReactNode {
@@ -22,15 +21,7 @@ export function EditHuntPlanScreen({ id }: { id: string }): ReactNode {
     return <PlanForm eventId={id} plan={plan.data} replies={replies.data} stands={open} />;
   return (
     <Screen title={t("hunts.assign")}>
-      <Loaded<unknown> read={[plan, replies].find(({ data }) => !data) ?? stands}>
-        {() => (
-          <EmptyState
-            icon={FACILITY_ICONS.hide}
-            title={t("reservations.noStands")}
-            text={t("reservations.noStandsText")}
-          />
-        )}
-      </Loaded>
+      <Loaded<unknown> read={[plan, replies].find(({ data }) => !data) ?? stands}>{() => <NoStandsState />}</Loaded>
     </Screen>
   );
 }

@@ -69,8 +69,8 @@ export function PlanForm({ eventId, plan, replies, stands }: Props): ReactNode {
           />
         )}
         <AppText variant="small" aria-live="polite">
+          {hours && `${span(hours)}\n`}
           {dotted(
-            hours && span(hours),
             seats.length > 0 ? t("hunts.standCount", { count: seats.length }) : t("hunts.howTo"),
             seats.length > 0 && waiting > 0 && t("hunts.waiting", { count: waiting }),
           )}

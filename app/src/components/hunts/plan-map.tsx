@@ -2,6 +2,7 @@ import type { MarkedSeat } from "@waidkreis/contracts/rules/hunt-plan";
 import type { Point } from "@waidkreis/contracts/schemas/common";
 import { useMemo, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
+import { PIN_FRAME_PADDING } from "../../constants/map-theme";
 import { useTerritories } from "../../hooks/map/use-territories";
 import { useReservationWords } from "../../hooks/reservations/use-reservation-words";
 import { useNavigate } from "../../hooks/routing/use-navigate";
@@ -28,16 +29,16 @@ export function PlanMap({ seats, focus, frame }: Props): ReactNode {
         lng,
         text: mark,
         caption: seat.guestName ?? seat.userName,
-        label: dotted(seat.facilityName, words.holder(seat)),
+        label: dotted(`${mark} ${words.holder(seat)}`, seat.facilityName),
         color: id === focus?.id ? "primary" : "quiet",
         selected: id === focus?.id,
       })),
     [seats, focus, words],
   );
-  const scene = { areas: useTerritories(), pins, frame, clustered: false };
+  const scene = { areas: useTerritories(), pins, frame, framePadding: PIN_FRAME_PADDING, clustered: false };
   return (
     <>
-      <ExpandableMap scene={scene} height={260} title={t("hunts.plan")} />
+      <ExpandableMap scene={scene} height={300} title={t("hunts.plan")} />
       {focus && (
         <Button
           look="secondary"

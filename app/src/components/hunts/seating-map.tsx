@@ -1,5 +1,6 @@
 import { useState, type ReactNode } from "react";
 import { FACILITY_ICONS } from "../../constants/facilities";
+import { PIN_FRAME_PADDING } from "../../constants/map-theme";
 import { useTerritories } from "../../hooks/map/use-territories";
 import { dotted } from "../../utils/format";
 import { onStand, type Seating } from "../../utils/hunts/seating";
@@ -32,6 +33,13 @@ export function SeatingMap({
     };
   });
   return (
-    <MapCanvas areas={territories} pins={pins} frame={frame} clustered={false} onPinPress={({ id }) => onPick(id)} />
+    <MapCanvas
+      areas={territories}
+      pins={pins}
+      frame={frame}
+      framePadding={PIN_FRAME_PADDING}
+      clustered={false}
+      onPinPress={({ id }) => onPick(id)}
+    />
   );
 }

@@ -23,7 +23,7 @@ function ContactReview(file: ReadFile<ContactPreview>): ReactNode {
   const offers = items.map((item) => ({
     item,
     label: item.name,
-    hint: dotted(item.role && roleLook(item.role, t).label, item.phone, item.email),
+    hint: [dotted(item.role && roleLook(item.role, t).label, item.phone), item.email].filter(Boolean).join("\n"),
   }));
 
   async function save(): Promise<void> {

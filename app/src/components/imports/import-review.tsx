@@ -6,6 +6,8 @@ import type { Offered, Ticks } from "../../hooks/imports/use-ticks";
 import { AppText } from "../common/app-text";
 import { Button } from "../common/button";
 import { Card } from "../common/card";
+import { Icon } from "../common/icon";
+import { Column, Row } from "../common/layout";
 import { ListCard } from "../common/list-card";
 import { ListScreen } from "../common/list-screen";
 import { Section } from "../common/section";
@@ -71,7 +73,7 @@ export function ImportReview({ file, lists, ticks, onSave, children }: Props): R
         "offers" in row ? (
           <ListHeading list={row} ticks={ticks} />
         ) : row.item.known ? (
-          <ListCard icon="minus" title={row.label} subtitle={t(`imports.${kind}.known`)} />
+          <KnownEntry label={row.label} hint={t(`imports.${kind}.known`)} />
         ) : (
           <Card padding="sm">
             <Toggle
@@ -93,6 +95,21 @@ export function ImportReview({ file, lists, ticks, onSave, children }: Props): R
         )
       }
     />
+  );
+}
+
+/** An entry that the group already has, aligned with the check boxes around it. */
+function KnownEntry({ label, hint }: Omit<Offer, "item">): ReactNode {
+  return (
+    <Card padding="sm">
+      <Row gap="md">
+        <Icon name="minus" color="muted" size={28} />
+        <Column gap="none" grow>
+          <AppText color="muted">{label}</AppText>
+          <AppText variant="small">{hint}</AppText>
+        </Column>
+      </Row>
+    </Card>
   );
 }
 

@@ -9,6 +9,7 @@ import { send } from "../../hooks/data/write";
 import { useTicks } from "../../hooks/imports/use-ticks";
 import { useNavigate } from "../../hooks/routing/use-navigate";
 import { dotted } from "../../utils/format";
+import { writeHectares } from "../../utils/map/coordinates";
 import { Field } from "../common/fields/field";
 import { Select } from "../common/select";
 import { ImportFlow, type ReadFile } from "./import-flow";
@@ -41,7 +42,7 @@ function MapReview(file: ReadFile<MapPreview>): ReactNode {
         item,
         label: item.name,
         hint: dotted(
-          `${format.number(item.hectares)} ha`,
+          writeHectares(item.hectares, format),
           item.holes.length > 0 && t("imports.map.holes", { count: item.holes.length }),
         ),
       })),

@@ -48,7 +48,7 @@ export function AdminMenu({ onAddAt }: { onAddAt(point: Point): void }): ReactNo
       <MapButton icon="map-marker-plus-outline" label={title} onPress={() => setShown(true)} />
       {shown && (
         <Dialog title={title} onClose={() => setShown(false)}>
-          <Column gap="xs">
+          <Column gap="sm">
             {actions.map(({ icon, label, hint, onPress }) => (
               <Touchable
                 key={label}

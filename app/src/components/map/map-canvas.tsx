@@ -34,6 +34,8 @@ export interface MapCanvasProps extends MapEvents, MapSlots {
   faults?: Point[][];
   /** What to show until the user touches the map. By default, everything on it. */
   frame?: Point[];
+  /** Pixels to keep between `frame` and the edges of the map. */
+  framePadding?: number;
   startsAtUser?: boolean;
   /** Each new function moves the camera once. */
   steer?(camera: Camera, size: Size): Camera;
@@ -75,6 +77,7 @@ function MeasuredMap(props: MapCanvasProps & { size: Size }): ReactNode {
     size,
     position,
     covered: props.bottom ? size.height / 5 : 0,
+    padding: props.framePadding,
     startsWide: wantsGoogle || !props.onPinDrop,
     startsAtUser: props.startsAtUser,
   });

@@ -17,6 +17,8 @@ export interface MapSlots {
   top?: ReactNode;
   /** Floats at the bottom, below the map's own controls. */
   bottom?: ReactNode;
+  /** `bottom` is so tall that a short map hides its own controls. */
+  hasTallCard?: boolean;
   /** Runs when the user went to their position or to coordinates. */
   onGoTo?(point: Point): void;
 }
@@ -29,12 +31,16 @@ interface Props extends MapSlots {
   onCamera(camera: Camera): void;
 }
 
-export function MapControls({ camera, size, choice, onSketch, onCamera, onGoTo, top, bottom }: Props): ReactNode {
+const MIN_HEIGHT_WITH_TALL_CARD = 600;
+
+export function MapControls(props: Props): ReactNode {
+  const { camera, size, choice, onSketch, onCamera, onGoTo, top, bottom, hasTallCard } = props;
   const { t } = useTranslation();
   const [choosing, setChoosing] = useState(false);
   const card =
     choice.googleOffered && choice.consent === null ? <GoogleConsentCard onAnswer={choice.setConsent} /> : bottom;
   const direction = size.height < (card ? 600 : 320) ? styles.across : undefined;
+  const hidesButtons = hasTallCard && size.height < MIN_HEIGHT_WITH_TALL_CARD;
 
   function goTo(point: Point): void {
     onCamera(centredOn(point, Math.max(camera.zoom, ZOOM.closeUp - 1)));
@@ -48,7 +54,7 @@ export function MapControls({ camera, size, choice, onSketch, onCamera, onGoTo, 
         <View style={styles.topSlot}>{top}</View>
       </View>
       <View style={styles.middle}>
-        <View style={[styles.buttons, direction]}>
+        <View style={[styles.buttons, direction, hidesButtons && styles.hidden]}>
           <MapPanel gap="none" padding="none" style={direction}>
             <IconButton
               icon={choice.googleOffered ? "layers-outline" : "map-search-outline"}
@@ -96,6 +102,7 @@ const styles = StyleSheet.create({
     pointerEvents: "box-none",
   },
   buttons: { gap: SPACE.sm, alignItems: "center", pointerEvents: "box-none" },
+  hidden: { display: "none" },
   across: { flexDirection: "row" },
   round: { width: 52, height: 52, borderRadius: 26 },
   bottom: { width: "100%", maxWidth: 440, alignSelf: "center", gap: SPACE.sm, pointerEvents: "box-none" },

@@ -38,7 +38,7 @@ export function ExpandableMap({ scene, height, title }: Props & { title: string 
     <MapPanel gap="none" padding="none">
       <MapPreview scene={scene} height={height} onPress={() => setExpanded(true)} />
       {isExpanded && (
-        <Dialog title={title} scrollable={false} onClose={() => setExpanded(false)}>
+        <Dialog wide title={title} scrollable={false} onClose={() => setExpanded(false)}>
           <View style={[styles.expanded, { height: windowHeight * DIALOG_HEIGHT_RATIO }]}>
             <MapCanvas {...scene} />
           </View>

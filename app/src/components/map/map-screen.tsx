@@ -6,9 +6,8 @@ import type { Territory } from "@waidkreis/contracts/schemas/territories";
 import { useAtomValue } from "jotai";
 import { useMemo, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, useWindowDimensions } from "react-native";
+import { StyleSheet } from "react-native";
 import { hiddenLayersAtom } from "../../atoms/map-atoms";
-import { SPACE } from "../../constants/theme";
 import { useList } from "../../hooks/data/use-read";
 import { useMapContent } from "../../hooks/map/use-map-content";
 import { usePinFocus } from "../../hooks/map/use-pin-focus";
@@ -16,56 +15,17 @@ import { useQueued } from "../../hooks/outbox/use-queued";
 import { useNavigate } from "../../hooks/routing/use-navigate";
 import { useMay } from "../../hooks/session/use-user";
 import { facilityPin } from "../../utils/map/facility-pin";
-import { AppText } from "../common/app-text";
 import { Row } from "../common/layout";
 import { Loaded } from "../common/loaded";
 import { Screen } from "../common/screen";
-import { ReportHarvestButton } from "../harvest/report-harvest-button";
-import { NewTerritoryButtons } from "../territory/new-territory-buttons";
 import { AdminMenu } from "./admin-menu";
 import { LayerFilter } from "./layer-filter";
+import { MainActions } from "./main-actions";
 import { MapButton } from "./map-button";
 import { MapCanvas } from "./map-canvas";
-import { MapPanel } from "./map-panel";
 import { PinCard } from "./pin-card";
 
 const UNSENT_MARK = { icon: "tray-arrow-up", color: "quiet" } as const;
-
-function MainActions({ hasTerritory, takenNow }: { hasTerritory: boolean; takenNow: number }): ReactNode {
-  const { t } = useTranslation();
-  const { open } = useNavigate();
-  const isAdmin = useMay("admin");
-  const isNarrow = useWindowDimensions().width < 360;
-  const unsent = useQueued(...Object.values(facilityRoutes), ...Object.values(territoryRoutes)).length;
-  const unsentText = t("map.unsent", { count: unsent });
-
-  return (
-    <>
-      {unsent > 0 && (
-        <MapButton icon="tray-arrow-up" label={unsentText} text={unsentText} onPress={() => open("Outbox")} />
-      )}
-      {!hasTerritory && (
-        <MapPanel padding="lg">
-          <AppText variant="heading">{t("map.territories.none")}</AppText>
-          <AppText color="muted">
-            {t(isAdmin ? "map.territories.noneForAdmin" : "map.territories.noneForMember")}
-          </AppText>
-          {isAdmin && <NewTerritoryButtons />}
-        </MapPanel>
-      )}
-      <Row style={styles.floating}>
-        <ReportHarvestButton style={styles.main} />
-        <MapButton
-          icon={isNarrow ? undefined : "account-clock-outline"}
-          label={t("reservations.out.title")}
-          text={t("map.out")}
-          count={takenNow}
-          onPress={() => open("WhoIsOut")}
-        />
-      </Row>
-    </>
-  );
-}
 
 function GroupMap({ territories, focus }: { territories: Territory[]; focus?: string }): ReactNode {
   const { t } = useTranslation();
@@ -99,6 +59,7 @@ function GroupMap({ territories, focus }: { territories: Territory[]; focus?: st
       frame={frame}
       steer={steer}
       startsAtUser
+      hasTallCard={Boolean(selected) || territories.length === 0}
       onPress={() => select()}
       onPinPress={({ id }) => (unsent.some((item) => item.id === id) ? open("Outbox") : select(id))}
       onLongPress={isAdmin ? addAt : undefined}
@@ -136,5 +97,4 @@ export function MapScreen({ focus }: { focus?: string }): ReactNode {
 
 const styles = StyleSheet.create({
   floating: { maxWidth: "100%", pointerEvents: "box-none" },
-  main: { flex: 1, paddingHorizontal: SPACE.xs },
 });

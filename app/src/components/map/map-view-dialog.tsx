@@ -58,6 +58,7 @@ export function MapViewDialog({ choice, centre, onGoTo, onClose }: Props): React
           onChangeText={setTyped}
           onSubmitEditing={go}
           autoCorrect={false}
+          autoFocus={!choice.googleOffered}
           error={Boolean(problem)}
         />
       </Field>

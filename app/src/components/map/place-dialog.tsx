@@ -40,6 +40,7 @@ export function PlaceDialog({ title, place, onPick, onClose, ...look }: Props): 
 
   return (
     <Dialog
+      wide
       title={title}
       onClose={onClose}
       scrollable={false}

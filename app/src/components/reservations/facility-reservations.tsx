@@ -19,7 +19,6 @@ export function FacilityReservations({ facility }: { facility: Facility }): Reac
   const now = useNow();
   const [day = dayOf(now, timeZone), setDay] = useState<string>();
   const read = useReservationsOn(day);
-  if (!facility.reservable) return null;
   return (
     <Section title={t("reservations.title")}>
       <Card>

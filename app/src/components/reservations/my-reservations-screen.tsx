@@ -5,6 +5,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { FACILITY_ICONS } from "../../constants/facilities";
 import { SPACE } from "../../constants/theme";
+import { useColors } from "../../hooks/common/use-colors";
 import { useFormat } from "../../hooks/common/use-format";
 import { useNow } from "../../hooks/common/use-now";
 import { useGroupReservations } from "../../hooks/reservations/use-reservations";
@@ -23,6 +24,7 @@ import { CancelButton } from "./cancel-button";
 function OwnReservation({ held, now }: { held: Reservation; now: number }): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
+  const colors = useColors();
   const { open } = useNavigate();
   const { eventId, guestName } = held;
   return (
@@ -41,7 +43,7 @@ function OwnReservation({ held, now }: { held: Reservation; now: number }): Reac
           />
         )}
       </ListCard>
-      <Row justify="flex-end" style={styles.action}>
+      <Row justify="flex-end" style={[styles.action, { borderColor: colors.hairline }]}>
         <CancelButton key={held.id} held={held} />
       </Row>
     </Card>
@@ -73,4 +75,4 @@ export function MyReservationsScreen(): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ action: { paddingHorizontal: SPACE.sm, paddingBottom: SPACE.sm } });
+const styles = StyleSheet.create({ action: { borderTopWidth: 1, padding: SPACE.xs } });

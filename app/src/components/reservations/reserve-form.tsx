@@ -18,6 +18,7 @@ import { AppText } from "../common/app-text";
 import { Card } from "../common/card";
 import { FormScreen } from "../common/form-screen";
 import { Note } from "../common/status";
+import { ConditionNotes } from "../facility/condition-notes";
 import { SitChips } from "./sit-chips";
 import { SkyCard } from "./sky-card";
 import { SlotFields } from "./slot-fields";
@@ -42,8 +43,9 @@ export function ReserveForm({ stand, reservations, suggested }: Props): ReactNod
   const meanwhile = reservations.filter((held) => slot && overlap(held, slot));
   const rival = meanwhile.find((held) => held.facilityId === stand.id);
   const elsewhere = meanwhile.filter((held) => held.facilityId !== stand.id);
-  const neighbours = nearby(stand, placedSeats(elsewhere, stands)).map((held) =>
-    dotted(held.facilityName, words.distance(held), words.holder(held), words.hours(held, day ?? "")),
+  const neighbours = nearby(stand, placedSeats(elsewhere, stands)).map(
+    (held) =>
+      `${dotted(held.facilityName, words.distance(held))}\n${dotted(words.holder(held), words.hours(held, day ?? ""))}`,
   );
   const refused = clashIn(form.failure);
   const failure = refused && slot && !overlap(refused, slot) ? undefined : form.failure;
@@ -59,6 +61,7 @@ export function ReserveForm({ stand, reservations, suggested }: Props): ReactNod
         <AppText variant="heading">{stand.name}</AppText>
         <AppText>{slot ? span(slot) : t("reservations.chooseHours")}</AppText>
       </Card>
+      <ConditionNotes facility={stand} />
       <SlotFields control={form.control}>
         <SitChips form={form} place={stand} day={day} />
       </SlotFields>
@@ -73,7 +76,7 @@ export function ReserveForm({ stand, reservations, suggested }: Props): ReactNod
         <Note
           tone="warning"
           title={t("reservations.nearby", { count: neighbours.length, metres: NEARBY_METRES })}
-          text={neighbours.join("\n")}
+          text={neighbours.join("\n\n")}
         />
       )}
       {day && <SkyCard day={day} place={stand} />}

@@ -30,7 +30,7 @@ function TerritoryForm({ territory }: { territory?: Territory }): ReactNode {
     schema: newTerritory,
     defaultValues: { name, polygon, holes },
     async onSubmit(body, draft) {
-      await saveRecord(territoryRoutes, territory, body, { label: body.name, draft });
+      await saveRecord(territoryRoutes, territory, body, { label: body.name, draft, together: ["polygon", "holes"] });
       back();
     },
   });

@@ -1,5 +1,5 @@
 import { harvestRoutes } from "@waidkreis/contracts/routes/harvest";
-import { withReports } from "@waidkreis/contracts/rules/harvest-totals";
+import { countAddedShots, withReports } from "@waidkreis/contracts/rules/harvest-totals";
 import { seasonOf } from "@waidkreis/contracts/rules/season";
 import {
   harvestChanges,
@@ -11,7 +11,6 @@ import { useTranslation } from "react-i18next";
 import { findCachedReport } from "../../api/harvest-cache";
 import type { OutboxItem } from "../../services/outbox/outbox-item";
 import { dotted } from "../../utils/format";
-import { countAddedShots } from "../../utils/harvest-form";
 import { useFormat } from "../common/use-format";
 import { useList, type Read } from "../data/use-read";
 import { useQueued } from "../outbox/use-queued";

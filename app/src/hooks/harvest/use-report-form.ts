@@ -1,5 +1,5 @@
 import { harvestRoutes } from "@waidkreis/contracts/routes/harvest";
-import { classKey, lineFor } from "@waidkreis/contracts/rules/harvest-totals";
+import { classKey, countAddedShots, lineFor } from "@waidkreis/contracts/rules/harvest-totals";
 import { seasonOf } from "@waidkreis/contracts/rules/season";
 import { admitsShots } from "@waidkreis/contracts/rules/traffic-light";
 import { factsUnlike, type HarvestFacts, type HarvestReport } from "@waidkreis/contracts/schemas/harvest";
@@ -7,8 +7,8 @@ import { useState } from "react";
 import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { isRefusal } from "../../api/api-error";
-import { notify } from "../../atoms/feedback-atoms";
-import { countAddedShots, instantSoFar, reportFormSchema, valuesOf, type ReportValues } from "../../utils/harvest-form";
+import { confirm, notify } from "../../atoms/feedback-atoms";
+import { instantSoFar, reportFormSchema, valuesOf, type ReportValues } from "../../utils/harvest-form";
 import { sendOrQueue } from "../data/write";
 import { useAppForm, type AppForm } from "../form/use-app-form";
 import type { Draft } from "../form/use-draft";
@@ -50,6 +50,15 @@ export function useReportForm(start: HarvestFacts, stored: HarvestReport | undef
     back();
   }
 
+  async function confirmAndPassOn(facts: HarvestFacts, draft: Draft): Promise<void> {
+    const isConfirmed = await confirm({
+      title: t("harvest.passOn.question"),
+      message: t("harvest.passOn.consequence", { name: words.report(facts) }),
+      confirmLabel: t("harvest.passOn.confirm"),
+    });
+    if (isConfirmed) await save(facts, draft, true);
+  }
+
   const form = useAppForm({
     schema: reportFormSchema(group.timeZone),
     defaultValues: valuesOf(start, group.timeZone),
@@ -80,6 +89,6 @@ export function useReportForm(start: HarvestFacts, stored: HarvestReport | undef
     lights,
     blocked,
     mayPassOn: !stored && (blocked || stillRefused),
-    passOn: () => form.submit((facts, draft) => save(facts, draft, true)),
+    passOn: () => form.submit(confirmAndPassOn),
   };
 }

@@ -8,6 +8,7 @@ interface Start {
   size: Size;
   /** How many pixels at the bottom a card hides. */
   covered: number;
+  padding?: number;
   position: Point | undefined;
   /** Starts at the position if that lies in the frame. */
   startsAtUser?: boolean;
@@ -22,9 +23,9 @@ export interface CameraControl {
   stay(): void;
 }
 
-function startOf({ frame, size, covered, position, startsAtUser, startsWide }: Start): Camera {
+function startOf({ frame, size, covered, padding, position, startsAtUser, startsWide }: Start): Camera {
   const isEmpty = frame.length === 0;
-  const framed = framing(isEmpty ? GERMANY_OUTLINE : frame, size, covered);
+  const framed = framing(isEmpty ? GERMANY_OUTLINE : frame, size, covered, padding);
   if (position && (isEmpty || (startsAtUser && within(boundsInView(framed, size), position)))) {
     return centredOn(position, ZOOM.closeUp - 1);
   }

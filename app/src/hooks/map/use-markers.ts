@@ -16,6 +16,7 @@ interface Content {
   hasTiles: boolean;
 }
 
+const CAPTIONS_FROM_ZOOM = 13.4;
 const TOWNS_UP_TO_ZOOM = 11;
 const TOWN_MARKERS = TOWNS.map(([label, lat, lng]): MapPin => ({ id: label, label, lat, lng, look: "town" }));
 
@@ -61,6 +62,7 @@ export function useMarkers(
     }));
     const near = names.filter(({ marker }) => within(bounds, marker));
     const towns = hasTiles || camera.zoom > TOWNS_UP_TO_ZOOM ? [] : TOWN_MARKERS.filter((town) => within(bounds, town));
-    return { markers: lettered([...singles, ...counted], near, towns, camera.zoom), clusters };
-  }, [findPins, names, camera, size, hasTiles, t]);
+    const showsCaptions = !clustered || camera.zoom >= CAPTIONS_FROM_ZOOM;
+    return { markers: lettered([...singles, ...counted], near, towns, camera.zoom, showsCaptions), clusters };
+  }, [findPins, names, camera, size, clustered, hasTiles, t]);
 }

@@ -13,7 +13,6 @@ export interface AreaName {
 /** Its position is that of its middle. */
 type Box = Pixel & Size;
 
-const CAPTIONS_FROM_ZOOM = 13.4;
 const NUDGES = Array.from({ length: 17 }, (_, row) => row - 8)
   .flatMap((row) => [0, -1, 1, -2, 2].map((column) => ({ x: column * 12, y: row * 7 })))
   .sort((one, other) => Math.hypot(one.x, one.y) - Math.hypot(other.x, other.y));
@@ -25,7 +24,13 @@ function overlap(one: Box, other: Box): boolean {
 }
 
 /** Gives the pins their captions, and territories and towns their names, wherever those cover nothing else. */
-export function lettered(pins: MapPin[], names: AreaName[], towns: MapPin[], zoom: number): MapPin[] {
+export function lettered(
+  pins: MapPin[],
+  names: AreaName[],
+  towns: MapPin[],
+  zoom: number,
+  showsCaptions: boolean,
+): MapPin[] {
   const { disc, caption, name } = MARKER_SIZES;
   const taken: Box[] = pins.map((pin) => ({ ...project(pin, zoom), width: disc, height: disc }));
   const isFree = (box: Box): boolean => !taken.some((other) => overlap(box, other));
@@ -35,7 +40,7 @@ export function lettered(pins: MapPin[], names: AreaName[], towns: MapPin[], zoo
     const { x, y } = project(pin, zoom);
     const width = Math.min(caption.width, pin.caption.length * 7 + 12);
     const box = { x, y: y + (disc + caption.height) / 2 + 2, width, height: caption.height };
-    if (zoom < CAPTIONS_FROM_ZOOM || !isFree(box)) return { ...pin, caption: undefined };
+    if (!showsCaptions || !isFree(box)) return { ...pin, caption: undefined };
     taken.push(box);
     return pin;
   });

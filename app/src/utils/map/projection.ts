@@ -99,10 +99,13 @@ export function extentOf([west, south, east, north]: Bounds, zoom: number): Pixe
   return { ...corner, width, height };
 }
 
-/** The closest camera that shows all the points with a rim around them, above so many covered pixels. */
-export function framing(points: Point[], size: Size, covered = 0): Camera {
+/** The closest camera that shows all `points` above the `covered` bottom pixels, and `padding` pixels from each edge. */
+export function framing(points: Point[], size: Size, covered = 0, padding = 0): Camera {
   const { x, y, width, height } = extentOf(boundsOf(points), 0);
-  const zoom = Math.log2(0.9 * Math.min(size.width / width, (size.height - covered) / height));
+  const getUsableLength = (length: number): number => clamp(length - 2 * padding, 0.5 * length, 0.9 * length);
+  const zoom = Math.log2(
+    Math.min(getUsableLength(size.width) / width, getUsableLength(size.height - covered) / height),
+  );
   const middle = unproject({ x: x + width / 2, y: y + height / 2 }, 0);
   return holding(middle, { x: 0, y: -covered / 2 }, Math.min(zoom, ZOOM.closeUp));
 }

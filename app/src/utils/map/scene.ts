@@ -91,7 +91,9 @@ export function takesTaps({ look }: Pick<MapPin, "look">): boolean {
 
 export function layerOf({ look, selected }: Pick<MapPin, "look" | "selected">): number {
   if (look === "name" || look === "town") return 1;
-  return selected || look === "position" ? 3 : 2;
+  // Below the pins, so that a hunter on a stand sees its icon inside the halo.
+  if (look === "position") return 2;
+  return selected ? 4 : 3;
 }
 
 export function areaOfCircle({ centre, metres }: MapCircle): MapArea {

@@ -96,6 +96,6 @@ export function planMap(pins: Pin[], territories: Shape[]): string {
     label(metres < 1000 ? `${metres} m` : `${metres / 1000} km`, { x: 14 + step / 2, y: HEIGHT - 19 }, ink),
     `<path d="M${MAP_WIDTH - 18} 20l6 18l-6 -5l-6 5z" fill="${ink}"/>`,
     label("N", { x: MAP_WIDTH - 18, y: 12 }, ink),
-    `<rect width="${MAP_WIDTH}" height="${HEIGHT}" fill="none" stroke="${ink}"/></svg>`,
+    `<rect x="0.5" y="0.5" width="${MAP_WIDTH - 1}" height="${HEIGHT - 1}" fill="none" stroke="${ink}"/></svg>`,
   ].join("");
 }

@@ -64,7 +64,14 @@ function ReportEditor({ stored, wish }: { stored: HarvestReport | undefined; wis
       submitLabel={stored ? undefined : t("harvest.form.submit")}
       submitDisabled={blocked}
       footer={
-        report.mayPassOn && <Button look="secondary" label={t("harvest.passOn.action")} onPress={report.passOn} />
+        <>
+          {blocked && (
+            <AppText variant="smallStrong" color="danger" center>
+              {t("harvest.form.blocked")}
+            </AppText>
+          )}
+          {report.mayPassOn && <Button look="secondary" label={t("harvest.passOn.action")} onPress={report.passOn} />}
+        </>
       }
     >
       <ChoiceField
@@ -79,7 +86,6 @@ function ReportEditor({ stored, wish }: { stored: HarvestReport | undefined; wis
       <CarcassAdvice species={values.species} category={values.category} />
       {values.ageClass !== "" && values.ageClass !== UNKNOWN_CLASS && (
         <LightCard lights={lights} game={values}>
-          {blocked && <AppText variant="strong">{t("harvest.form.blocked")}</AppText>}
           {blocked && <AppText>{t(stored ? "harvest.form.raiseFirst" : "harvest.passOn.explanation")}</AppText>}
           {values.category !== "shot" && <AppText variant="small">{t("harvest.form.countedApart")}</AppText>}
         </LightCard>

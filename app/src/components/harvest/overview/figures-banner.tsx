@@ -24,7 +24,7 @@ export function FiguresBanner({ lines }: { lines: HarvestLine[] }): ReactNode {
       <Row wrap justify="space-between">
         <Row align="baseline">
           <AppText variant="figure">{format.number(totals.shot)}</AppText>
-          <AppText variant="strong">{t("harvest.overview.headsShot")}</AppText>
+          <AppText variant="strong">{t("harvest.overview.headsShot", { count: totals.shot })}</AppText>
         </Row>
         <Row wrap gap="lg" style={{ maxWidth: "100%" }}>
           {pairs.map(([label, value]) => (

@@ -3,6 +3,7 @@ import { isClosed, mayCorrect } from "@waidkreis/contracts/rules/harvest-report"
 import type { HarvestReport } from "@waidkreis/contracts/schemas/harvest";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
+import { useFormat } from "../../../hooks/common/use-format";
 import { useNow } from "../../../hooks/common/use-now";
 import { useRecord } from "../../../hooks/data/use-read";
 import { useFactWording } from "../../../hooks/harvest/use-fact-wording";
@@ -22,8 +23,6 @@ import { ReportStatus } from "../report-card";
 import { ReportHistory } from "./report-history";
 import { ShotDecision } from "./shot-decision";
 
-const FACTS = ["at", "count", "sex", "weightKg", "tagNumber", "roadKill", "shooterName"] as const;
-
 export function ReportScreen({ id }: { id: string }): ReactNode {
   const { t } = useTranslation();
   const read = useRecord(harvestRoutes, id);
@@ -39,6 +38,7 @@ function ReportDetail({ report }: { report: HarvestReport }): ReactNode {
   const { t } = useTranslation();
   const { open } = useNavigate();
   const user = useUser();
+  const format = useFormat();
   const words = useHarvestWords();
   const worded = useFactWording()(report);
   const { annul } = useReportActions(report);
@@ -55,7 +55,14 @@ function ReportDetail({ report }: { report: HarvestReport }): ReactNode {
       {status === "waiting" && user.role === "admin" && <ShotDecision report={report} />}
       <FactsCard
         facts={[
-          ...FACTS.map((fact) => ({ label: t(`harvest.fields.${fact}`), value: worded[fact] })),
+          { label: t("harvest.form.day"), value: format.date(report.at) },
+          { label: t("harvest.form.clock"), value: format.time(report.at) },
+          { label: t("harvest.fields.count"), value: worded.count },
+          { label: t("harvest.fields.sex"), value: worded.sex },
+          { label: t("harvest.detail.weight"), value: worded.weightKg },
+          { label: t("harvest.fields.tagNumber"), value: report.tagNumber },
+          { label: t("harvest.fields.roadKill"), value: worded.roadKill, wide: true },
+          { label: t("harvest.fields.shooterName"), value: report.shooterName, wide: true },
           { label: t("harvest.fields.territoryId"), value: report.territoryName },
           { label: t("harvest.detail.author"), value: report.userName ?? t("harvest.deletedUser") },
           { label: t("harvest.fields.remark"), value: report.remark, wide: true },

@@ -55,6 +55,11 @@ describe("the camera", () => {
     expect(framing([HEATH], PHONE).zoom).toBe(ZOOM.closeUp);
   });
 
+  test("keeps the padding between the outermost point and the edge", () => {
+    const points = [near(-4, 0), near(4, 0)];
+    expect(offsetOf(framing(points, PHONE, 0, 76), points[1]).x).toBeCloseTo(PHONE.width / 2 - 76);
+  });
+
   test.each([9, 12.3, 15, 18])("has a scale bar true to one percent at zoom %d", (zoom) => {
     const camera = { ...HEATH, zoom };
     const { metres, pixels } = gridStep(camera);

@@ -1,0 +1,18 @@
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { FACILITY_ICONS } from "../../constants/facilities";
+import { useNavigate } from "../../hooks/routing/use-navigate";
+import { useMay } from "../../hooks/session/use-user";
+import { Button } from "../common/button";
+import { EmptyState } from "../common/empty-state";
+
+export function NoStandsState(): ReactNode {
+  const { t } = useTranslation();
+  const { open } = useNavigate();
+  const isAdmin = useMay("admin");
+  return (
+    <EmptyState icon={FACILITY_ICONS.hide} title={t("reservations.noStands")} text={t("reservations.noStandsText")}>
+      {isAdmin && <Button look="secondary" label={t("reservations.addStand")} onPress={() => open("FacilityEditor")} />}
+    </EmptyState>
+  );
+}
