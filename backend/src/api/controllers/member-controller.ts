@@ -4,14 +4,12 @@ import { wholeList } from "../../core/factories/list-factory";
 import { found } from "../../core/refusal";
 import { invite } from "../../core/services/invitation-service";
 import { approveMembers, changeMember, declineMember } from "../../core/services/member-service";
-import { listMembers } from "../../infrastructure/repositories/user-repository";
+import { findMember, listMembers } from "../../infrastructure/repositories/user-repository";
 import type { Router } from "../router";
 
 export function memberController({ handle }: Router, context: Context): void {
   handle(memberRoutes.list, async ({ actor }) => wholeList(await listMembers(context.db, actor.groupId)));
-  handle(memberRoutes.get, async ({ actor, params }) =>
-    found((await listMembers(context.db, actor.groupId)).find(({ id }) => id === params.id)),
-  );
+  handle(memberRoutes.get, async ({ actor, params }) => found(await findMember(context.db, actor.groupId, params.id)));
   handle(memberRoutes.update, ({ actor, params, body }) => changeMember(context, actor, params.id, body));
   handle(memberRoutes.decline, ({ actor, params }) => declineMember(context, actor, params.id));
   handle(memberRoutes.approve, ({ actor, body }) => approveMembers(context, actor, body.ids));

@@ -3,7 +3,7 @@ import { listComplaints } from "../../infrastructure/repositories/complaint-repo
 import { countWaitingShots } from "../../infrastructure/repositories/harvest-repository";
 import { listReportedPosts } from "../../infrastructure/repositories/post-repository";
 import { listEntries } from "../../infrastructure/repositories/register-repository";
-import { listMembers } from "../../infrastructure/repositories/user-repository";
+import { listPendingMembers } from "../../infrastructure/repositories/user-repository";
 import type { Actor, Context } from "../context";
 import { postResponse } from "../factories/post-factory";
 import { listAdvertReviews } from "./advert-review-service";
@@ -11,8 +11,8 @@ import { listAdvertReviews } from "./advert-review-service";
 /** All that waits for an admin's decision. */
 export async function gatherWaiting(context: Context, actor: Actor): Promise<Waiting> {
   const { db } = context;
-  const [members, entries, reviews, posts, complaints, shots] = await Promise.all([
-    listMembers(db, actor.groupId),
+  const [joinRequests, entries, reviews, posts, complaints, shots] = await Promise.all([
+    listPendingMembers(db, actor.groupId),
     listEntries(db, actor.groupId),
     listAdvertReviews(context, actor),
     listReportedPosts(db, actor),
@@ -22,7 +22,7 @@ export async function gatherWaiting(context: Context, actor: Actor): Promise<Wai
   const about = (id: string): Complaint[] => complaints.filter(({ postId, advertId }) => id === (postId ?? advertId));
 
   const lists = {
-    joinRequests: members.filter(({ status }) => status === "pending"),
+    joinRequests,
     registerEntries: entries.filter(({ approved, declined }) => !approved && !declined),
     adverts: reviews.filter(({ approved }) => approved === null),
     reportedPosts: posts.map((post) => ({ post: postResponse(post, actor.id), complaints: about(post.id) })),

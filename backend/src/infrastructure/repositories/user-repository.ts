@@ -1,6 +1,6 @@
 import type { Language } from "@waidkreis/contracts/schemas/common";
 import type { Member } from "@waidkreis/contracts/schemas/members";
-import { and, eq, inArray, ne, sql } from "drizzle-orm";
+import { and, eq, inArray, ne, sql, type SQL } from "drizzle-orm";
 import { only, prepared, type Executor } from "../database";
 import { groups, invitations, signInLinks, users, type GroupRow, type UserRow } from "../schema/accounts";
 
@@ -16,14 +16,22 @@ const memberColumns = {
   status: users.status,
 };
 
-const membersOfGroup = prepared((db) =>
-  db
-    .select(memberColumns)
-    .from(users)
-    .where(eq(users.groupId, sql.placeholder("groupId")))
-    .orderBy(users.displayName, users.id)
-    .prepare("members_of_group"),
-);
+type MemberQuery = (db: Executor) => { execute(values: Record<string, string>): Promise<Member[]> };
+
+function prepareMemberQuery(statementName: string, condition?: SQL): MemberQuery {
+  return prepared((db) =>
+    db
+      .select(memberColumns)
+      .from(users)
+      .where(and(eq(users.groupId, sql.placeholder("groupId")), condition))
+      .orderBy(users.displayName, users.id)
+      .prepare(statementName),
+  );
+}
+
+const membersOfGroup = prepareMemberQuery("members_of_group");
+const pendingMembers = prepareMemberQuery("pending_members", eq(users.status, "pending"));
+const memberById = prepareMemberQuery("member_by_id", eq(users.id, sql.placeholder("id")));
 
 const userWithGroup = prepared((db) =>
   db
@@ -36,6 +44,14 @@ const userWithGroup = prepared((db) =>
 
 export function listMembers(db: Executor, groupId: string): Promise<Member[]> {
   return membersOfGroup(db).execute({ groupId });
+}
+
+export function listPendingMembers(db: Executor, groupId: string): Promise<Member[]> {
+  return pendingMembers(db).execute({ groupId });
+}
+
+export async function findMember(db: Executor, groupId: string, id: string): Promise<Member | undefined> {
+  return (await memberById(db).execute({ groupId, id }))[0];
 }
 
 export async function listAdminIds(db: Executor, groupId: string): Promise<string[]> {
