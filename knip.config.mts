@@ -23,8 +23,15 @@ export default {
     dev: { entry: ["server/import-worker.js"], includeEntryExports: true, ignoreDependencies: APP_DEPENDENCIES },
     test: {
       entry: ["bench/*.ts", "native/*.test.ts", "memory-api/__tests__/*", "screens/*.test.tsx", "tour/features/*.ts"],
-      // jest-expo provides the two Babel packages. abort-controller is React Native's own polyfill.
-      ignoreDependencies: [...APP_DEPENDENCIES, "abort-controller", "babel-jest", "babel-preset-expo"],
+      // jest-expo provides the two Babel packages, and expo provides expo-modules-core.
+      // abort-controller is React Native's own polyfill.
+      ignoreDependencies: [
+        ...APP_DEPENDENCIES,
+        "abort-controller",
+        "expo-modules-core",
+        "babel-jest",
+        "babel-preset-expo",
+      ],
     },
   },
 } satisfies KnipConfig;
