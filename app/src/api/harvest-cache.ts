@@ -1,11 +1,12 @@
 import { hashKey } from "@tanstack/react-query";
 import { harvestRoutes } from "@waidkreis/contracts/routes/harvest";
-import { resourceOf, type Route, type RouteInput } from "@waidkreis/contracts/routes/route";
-import { countAddedShots, lineFor, withReports } from "@waidkreis/contracts/rules/harvest-totals";
+import { resourceOf, type AnswerOf, type Route, type RouteInput } from "@waidkreis/contracts/routes/route";
+import { classKey, countAddedShots, lineFor, overviewOf, withReports } from "@waidkreis/contracts/rules/harvest-totals";
 import type { HarvestLine, HarvestReport } from "@waidkreis/contracts/schemas/harvest";
+import { updateCachedList } from "./cached-list";
 import { findListed, itemsOf, pagesQuery, queryClient, readQuery, type Pages, type Tagged } from "./queries";
 
-const { overview, create, update, book } = harvestRoutes;
+const { overview, create, update, book, setTarget } = harvestRoutes;
 const SHOT_ADDING_ROUTES: Route[] = [create, update, book];
 
 export function findCachedReport(id: string): HarvestReport | undefined {
@@ -21,29 +22,37 @@ function getCachedOverviews(): Map<string, HarvestLine[] | undefined> {
 }
 
 function addCachedShots(shots: HarvestReport, snapshot: ReturnType<typeof getCachedOverviews>): void {
-  const { queryKey } = pagesQuery(overview, { query: { season: shots.season } });
-  const lines = getCachedOverviews().get(hashKey(queryKey));
-  const previousLines = snapshot.get(hashKey(queryKey));
-  if (!lines || !previousLines) return;
+  const input = { query: { season: shots.season } };
+  const previousLines = snapshot.get(hashKey(pagesQuery(overview, input).queryKey)) ?? [];
+  const expectedShots = lineFor(previousLines, shots).shot + shots.count;
   // A refetch that overlapped the write may already include the shots.
-  if (lineFor(lines, shots).shot >= lineFor(previousLines, shots).shot + shots.count) return;
+  updateCachedList<HarvestLine>(overview, input, (lines) =>
+    lineFor(lines, shots).shot < expectedShots ? withReports(lines, [shots]) : lines,
+  );
+}
 
-  // The page has no ETag, so that the next refetch replaces it. Its age stays that of the server's last count.
-  const page = { answer: { items: withReports(lines, [shots]), nextCursor: null } };
-  const updatedAt = queryClient.getQueryState(queryKey)?.dataUpdatedAt;
-  queryClient.setQueryData<Pages>(queryKey, { pages: [page], pageParams: [null] }, { updatedAt });
+function replaceCachedLine({ season, ...line }: AnswerOf<typeof setTarget>): void {
+  updateCachedList<HarvestLine>(overview, { query: { season } }, (lines) =>
+    overviewOf([...lines.filter((other) => classKey(other) !== classKey(line)), line]),
+  );
 }
 
 /**
- * Calls `sendRequest`, and adds any shots that the server accepted to the cached overview. They leave the outbox at
- * that moment, so the offline light would otherwise miss them if the connection drops before the next refetch.
+ * Calls `sendRequest`, and applies the shots or the target that the server accepted to the cached overview. The write
+ * leaves the outbox at that moment, so the offline light would otherwise miss it until the next successful refetch.
  */
-export async function trackAcceptedShots(
+export async function trackHarvestWrite(
   route: Route,
   input: RouteInput,
   sendRequest: () => Promise<unknown>,
 ): Promise<unknown> {
+  if (route === setTarget) {
+    const line = (await sendRequest()) as AnswerOf<typeof setTarget>;
+    replaceCachedLine(line);
+    return line;
+  }
   if (!SHOT_ADDING_ROUTES.includes(route)) return sendRequest();
+
   const previous = route === create ? undefined : findCachedReport(String(input.params?.id));
   const snapshot = getCachedOverviews();
   const report = (await sendRequest()) as HarvestReport;

@@ -1,6 +1,6 @@
 import { atom } from "jotai";
 import { request } from "../api/client";
-import { trackAcceptedShots } from "../api/harvest-cache";
+import { trackHarvestWrite } from "../api/harvest-cache";
 import { refreshAfter } from "../api/queries";
 import { uploadAttachment } from "../services/attachment-upload";
 import { createOutbox, type Outbox } from "../services/outbox/outbox";
@@ -30,7 +30,7 @@ function outboxOf({ token, user }: Session): Outbox {
       reachable: async () => isCurrent() && probeConnection(),
       upload: (attachment, options) => uploadAttachment(attachment, { ...options, token }),
       send: (route, input) =>
-        trackAcceptedShots(route, input, async () => (await request(route, input, { token })).data),
+        trackHarvestWrite(route, input, async () => (await request(route, input, { token })).data),
     },
     onItems(items) {
       if (!isCurrent()) return;

@@ -3,6 +3,7 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { CONCERN_MARKS } from "../../constants/facilities";
 import { deleteFacility, reopenFacility } from "../../hooks/facility/facility-actions";
+import { useOpenRecordForm } from "../../hooks/outbox/use-open-record-form";
 import { useUpcomingCount } from "../../hooks/reservations/use-reservations";
 import { useNavigate } from "../../hooks/routing/use-navigate";
 import { useMay } from "../../hooks/session/use-user";
@@ -11,6 +12,7 @@ import { ActionStrip, type StripAction } from "../common/action-strip";
 export function FacilityStrip({ facility }: { facility: Facility }): ReactNode {
   const { t } = useTranslation();
   const { open, openTab, back } = useNavigate();
+  const openRecordForm = useOpenRecordForm();
   const { id, closed } = facility;
   const upcoming = useUpcomingCount(id);
 
@@ -23,7 +25,7 @@ export function FacilityStrip({ facility }: { facility: Facility }): ReactNode {
     },
   ];
   const forAdmins: StripAction[] = [
-    { icon: "pencil-outline", label: t("common.edit"), onPress: () => open("FacilityEditor", { id }) },
+    { icon: "pencil-outline", label: t("common.edit"), onPress: () => openRecordForm("FacilityEditor", id) },
     closed
       ? {
           icon: "lock-open-variant-outline",

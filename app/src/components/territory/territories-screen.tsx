@@ -5,8 +5,8 @@ import { useTranslation } from "react-i18next";
 import { useFormat } from "../../hooks/common/use-format";
 import { deleteRecord } from "../../hooks/data/record-writes";
 import { useList } from "../../hooks/data/use-read";
+import { useOpenRecordForm } from "../../hooks/outbox/use-open-record-form";
 import { useQueued } from "../../hooks/outbox/use-queued";
-import { useNavigate } from "../../hooks/routing/use-navigate";
 import { dotted } from "../../utils/format";
 import { writeHectares } from "../../utils/map/coordinates";
 import { AppText } from "../common/app-text";
@@ -21,7 +21,7 @@ import { NewTerritoryButtons } from "./new-territory-buttons";
 
 function TerritoryCard({ territory }: { territory: Territory }): ReactNode {
   const { t } = useTranslation();
-  const { open } = useNavigate();
+  const openRecordForm = useOpenRecordForm();
   const format = useFormat();
   const { id, name, hectares, holes } = territory;
   const deletion = {
@@ -42,7 +42,7 @@ function TerritoryCard({ territory }: { territory: Territory }): ReactNode {
             icon="pencil-outline"
             color="primary"
             label={t("map.territories.edit", { name })}
-            onPress={() => open("TerritoryEditor", { id })}
+            onPress={() => openRecordForm("TerritoryEditor", id)}
           />
           <IconButton
             icon="trash-can-outline"

@@ -18,7 +18,7 @@ function personIn(row: TableRow): string {
   return isWhole ? name : [given, name, family].filter(Boolean).join(" ");
 }
 
-/** Mail programs copy an address as "Karl Vogt <karl@example.org>", and links as "mailto:…". */
+/** Mail programs copy an address in angle brackets after the name, and links with a "mailto:" prefix. */
 function addressIn(row: TableRow): string {
   const text = row.lines("email")[0]?.text ?? "";
   return (/^[^<>]*<([^<>]+)>[;,]?$/.exec(text)?.[1] ?? text).replace(/^mailto:|[;,]$/gi, "");

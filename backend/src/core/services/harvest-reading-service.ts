@@ -13,10 +13,9 @@ import { findGroup } from "../../infrastructure/repositories/group-repository";
 import {
   findTerritoryName,
   searchReports,
-  sumHeadsByTerritory,
-  sumShotsByMonth,
   type NamedReport,
 } from "../../infrastructure/repositories/harvest-repository";
+import { sumHeadsByTerritory, sumShotsByMonth } from "../../infrastructure/repositories/harvest-statistics-repository";
 import { PAGE_FETCH, readCursor } from "../../infrastructure/repositories/paging";
 import { listTallies } from "../../infrastructure/repositories/tally-repository";
 import type { Actor, Context } from "../context";

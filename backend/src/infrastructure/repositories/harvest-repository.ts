@@ -1,10 +1,5 @@
-import type {
-  HarvestCategory,
-  HarvestRevision,
-  HarvestStatistics,
-  HarvestTotals,
-} from "@waidkreis/contracts/schemas/harvest";
-import { and, desc, eq, getTableColumns, sql, type Placeholder, type SQL } from "drizzle-orm";
+import type { HarvestRevision, HarvestTotals } from "@waidkreis/contracts/schemas/harvest";
+import { and, desc, eq, getTableColumns, sql, type Placeholder } from "drizzle-orm";
 import { only, prepared, type Executor } from "../database";
 import { users } from "../schema/accounts";
 import { harvestReports as reports, harvestRevisions, type HarvestReportRow } from "../schema/harvest";
@@ -22,8 +17,9 @@ type Search = (db: Executor) => { execute(values: Record<string, unknown>): Prom
 
 const value = sql.placeholder;
 const columns = getTableColumns(reports);
-const itsTerritory = and(eq(territories.id, reports.territoryId), eq(territories.groupId, reports.groupId));
-const territoryName = sql<string | null>`coalesce(${territories.name}, ${reports.territoryName})`;
+export const territoryJoin = and(eq(territories.id, reports.territoryId), eq(territories.groupId, reports.groupId));
+/** The territory's current name, or the stored one if it has been deleted. */
+export const territoryName = sql<string | null>`coalesce(${territories.name}, ${reports.territoryName})`;
 
 export const reportRecords = groupRecords(reports);
 
@@ -39,7 +35,7 @@ function searchBy(used: Criterion[]): Search {
         .select({ ...columns, territoryName, userName: users.displayName })
         .from(reports)
         .leftJoin(users, eq(users.id, reports.userId))
-        .leftJoin(territories, itsTerritory)
+        .leftJoin(territories, territoryJoin)
         .where(
           and(
             ...used.map((criterion) => eq(reports[criterion], value(criterion))),
@@ -114,60 +110,4 @@ const revisionsOfReport = prepared((db) => {
 
 export function listRevisions(db: Executor, reportId: string): Promise<HarvestRevision[]> {
   return revisionsOfReport(db).execute({ reportId });
-}
-
-const bookedInSeason = and(
-  eq(reports.groupId, value("groupId")),
-  eq(reports.seasonYear, value("seasonYear")),
-  eq(reports.status, "booked"),
-);
-
-function headsOf(category: HarvestCategory): SQL<number> {
-  return sql`coalesce(sum(${reports.count}) filter (where ${eq(reports.category, category)}), 0)`.mapWith(Number);
-}
-
-const shotsByMonth = prepared((db) =>
-  db
-    .select({
-      month: sql<number>`extract(month from ${reports.at} at time zone ${value("timeZone")})::int`.as("month"),
-      species: reports.species,
-      ageClass: reports.ageClass,
-      shot: headsOf("shot"),
-    })
-    .from(reports)
-    .where(and(bookedInSeason, eq(reports.category, "shot")))
-    .groupBy(({ month, species, ageClass }) => [month, species, ageClass])
-    .orderBy(({ month, species, ageClass }) => [month, species, ageClass])
-    .prepare("shots_by_month"),
-);
-
-export function sumShotsByMonth(
-  db: Executor,
-  season: { groupId: string; seasonYear: number; timeZone: string },
-): Promise<HarvestStatistics["thisSeason"]> {
-  return shotsByMonth(db).execute(season);
-}
-
-const headsByTerritory = prepared((db) =>
-  db
-    .select({
-      territoryId: reports.territoryId,
-      territoryName: sql<string | null>`max(${territoryName})`,
-      shot: headsOf("shot"),
-      fallen: headsOf("fallen"),
-      wolfKill: headsOf("wolfKill"),
-    })
-    .from(reports)
-    .leftJoin(territories, itsTerritory)
-    .where(bookedInSeason)
-    .groupBy(reports.territoryId)
-    .orderBy(sql`max(${territoryName})`, reports.territoryId)
-    .prepare("heads_by_territory"),
-);
-
-export function sumHeadsByTerritory(
-  db: Executor,
-  season: { groupId: string; seasonYear: number },
-): Promise<HarvestStatistics["territories"]> {
-  return headsByTerritory(db).execute(season);
 }

@@ -9,7 +9,7 @@ import { useRecord } from "../../../hooks/data/use-read";
 import { useFactWording } from "../../../hooks/harvest/use-fact-wording";
 import { useHarvestWords } from "../../../hooks/harvest/use-harvest-words";
 import { useReportActions } from "../../../hooks/harvest/use-report-actions";
-import { useNavigate } from "../../../hooks/routing/use-navigate";
+import { useOpenRecordForm } from "../../../hooks/outbox/use-open-record-form";
 import { useUser } from "../../../hooks/session/use-user";
 import { ActionStrip } from "../../common/action-strip";
 import { AppText } from "../../common/app-text";
@@ -36,7 +36,7 @@ export function ReportScreen({ id }: { id: string }): ReactNode {
 
 function ReportDetail({ report }: { report: HarvestReport }): ReactNode {
   const { t } = useTranslation();
-  const { open } = useNavigate();
+  const openRecordForm = useOpenRecordForm();
   const user = useUser();
   const format = useFormat();
   const words = useHarvestWords();
@@ -76,7 +76,7 @@ function ReportDetail({ report }: { report: HarvestReport }): ReactNode {
                 {
                   icon: "pencil-outline",
                   label: t("harvest.detail.correct"),
-                  onPress: () => open("CorrectHarvest", { id }),
+                  onPress: () => openRecordForm("CorrectHarvest", id),
                 },
                 { icon: "cancel", label: t("harvest.annul.action"), onPress: annul, danger: true },
               ]}
