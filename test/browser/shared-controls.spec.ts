@@ -36,6 +36,19 @@ test("a form scrolls to an invalid field that is not a text input", async ({ ser
   await expect(page.getByRole("alert")).toBeInViewport();
 });
 
+test("cached data shows its age while the server answers 503", async ({ server, visit }) => {
+  const page = await visit((await server.foundGroup()).admin, "/more/contacts");
+  await expect(shown(page, "Noch keine Kontakte")).toBeVisible();
+  await page.route("**/api/**", (route) => route.fulfill({ status: 503, json: { code: "unavailable", message: "" } }));
+  await page.reload();
+  await expect(shown(page, /^Server gestört · Stand: /)).toBeVisible();
+});
+
+test("all five tabs fit a phone's browser at 200 % zoom", async ({ server, visit }) => {
+  const page = await visit((await server.foundGroup()).admin, "/more", { viewport: { width: 195, height: 390 } });
+  await expect(page.getByRole("tab", { name: "Mehr" })).toBeInViewport({ ratio: 0.99 });
+});
+
 test("navigation does not restart the snackbar's timeout", async ({ server, visit }) => {
   const page = await visit((await server.foundGroup()).admin, "/more/settings/name");
   await field(page, "Dein Name").fill("Heinz");

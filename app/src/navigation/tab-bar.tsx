@@ -76,7 +76,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
 
 const styles = StyleSheet.create({
   bar: { flexDirection: "row", borderTopWidth: 1 },
-  barTab: { flex: 1, alignItems: "center", gap: 2, paddingVertical: SPACE.sm },
+  barTab: { flex: 1, minWidth: 0, alignItems: "center", gap: 2, paddingVertical: SPACE.sm },
   count: { position: "absolute", top: 2, left: "54%" },
   rail: { width: 208, gap: SPACE.xs, padding: SPACE.sm, borderRightWidth: 1 },
   railTab: { flexDirection: "row", alignItems: "center", gap: SPACE.md, paddingHorizontal: SPACE.md },

@@ -7,16 +7,21 @@ import { useColors } from "../../hooks/common/use-colors";
 import { useFormat } from "../../hooks/common/use-format";
 import { useNow } from "../../hooks/common/use-now";
 import { useOldestShown } from "../../hooks/data/use-oldest-shown";
+import { useHasFailedRefresh } from "../../hooks/home/use-has-failed-refresh";
 import { dotted } from "../../utils/format";
 import { AppText } from "../common/app-text";
 import { Icon } from "../common/icon";
 import { Row } from "../common/layout";
 
 export function OfflineBar(): ReactNode {
-  return useAtomValue(onlineAtom) ? null : <Bar />;
+  const { t } = useTranslation();
+  const isOnline = useAtomValue(onlineAtom);
+  const hasFailedRefresh = useHasFailedRefresh();
+  if (isOnline && !hasFailedRefresh) return null;
+  return <DataAgeBar reason={t(isOnline ? "common.serverProblem" : "common.offline")} />;
 }
 
-function Bar(): ReactNode {
+function DataAgeBar({ reason }: { reason: string }): ReactNode {
   const { t } = useTranslation();
   const colors = useColors();
   const format = useFormat();
@@ -26,7 +31,7 @@ function Bar(): ReactNode {
     <Row role="status" justify="center" style={{ backgroundColor: colors.sand, padding: SPACE.xs }}>
       <Icon name="cloud-off-outline" color="quiet" size={18} />
       <AppText variant="smallStrong" color="quiet">
-        {dotted(t("common.offline"), oldest !== undefined && t("common.asOf", { ago: format.ago(oldest) }))}
+        {dotted(reason, oldest !== undefined && t("common.asOf", { ago: format.ago(oldest) }))}
       </AppText>
     </Row>
   );

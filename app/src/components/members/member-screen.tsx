@@ -71,6 +71,7 @@ function MemberDetails({ member }: { member: Member }): ReactNode {
     <>
       <FactsCard
         facts={[
+          { wide: true, label: t("members.name"), value: name },
           { wide: true, label: t("common.email"), value: email },
           { label: t("members.status"), value: t(`members.statuses.${status}`) },
         ]}

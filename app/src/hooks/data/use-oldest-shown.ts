@@ -2,7 +2,7 @@ import { notifyManager } from "@tanstack/react-query";
 import { useSyncExternalStore } from "react";
 import { queryClient } from "../../api/queries";
 
-function subscribe(changed: () => void): () => void {
+export function subscribeToQueryCache(changed: () => void): () => void {
   return queryClient.getQueryCache().subscribe(notifyManager.batchCalls(changed));
 }
 
@@ -17,5 +17,5 @@ function oldest(): number | undefined {
 
 /** When the server last confirmed the oldest of the data on screen. */
 export function useOldestShown(): number | undefined {
-  return useSyncExternalStore(subscribe, oldest);
+  return useSyncExternalStore(subscribeToQueryCache, oldest);
 }
