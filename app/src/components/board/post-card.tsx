@@ -29,20 +29,22 @@ export function PostCard({ post }: { post: Post }): ReactNode {
   const openPost = (): void => open("Post", { id: post.id });
 
   const heading = (
-    <Row align="flex-start">
-      <Icon name={POST_ICONS[post.kind]} color="primary" size={22} />
-      <AppText variant="strong" color={post.done ? "muted" : "ink"} numberOfLines={3} grow>
-        {headline}
-      </AppText>
-    </Row>
-  );
-  const details = (
     <>
+      <Row align="flex-start">
+        <Icon name={POST_ICONS[post.kind]} color="primary" size={22} />
+        <AppText variant="strong" color={post.done ? "muted" : "ink"} numberOfLines={3} grow>
+          {headline}
+        </AppText>
+      </Row>
       {summary ? (
         <AppText variant="smallStrong" color="quiet">
           {summary}
         </AppText>
       ) : null}
+    </>
+  );
+  const details = (
+    <>
       {post.body ? <AppText numberOfLines={pictureLed ? 3 : 2}>{createExcerpt(post.body)}</AppText> : null}
       <PostByline post={post} />
     </>
@@ -71,5 +73,5 @@ export function PostCard({ post }: { post: Post }): ReactNode {
 
 const styles = StyleSheet.create({
   cover: { flex: 1 },
-  thumbnail: { width: 88, height: 88, borderRadius: RADIUS },
+  thumbnail: { width: 88, height: 72, borderRadius: RADIUS },
 });

@@ -61,13 +61,15 @@ export function CalendarScreen(): ReactNode {
               onPress={agenda.turn}
             />
           )}
-          <Button
-            grow
-            look="secondary"
-            icon="calendar-sync-outline"
-            label={t("events.subscription.action")}
-            onPress={() => open("CalendarSubscription")}
-          />
+          {!agenda.showsPast && (
+            <Button
+              grow
+              look="secondary"
+              icon="calendar-sync-outline"
+              label={t("events.subscription.action")}
+              onPress={() => open("CalendarSubscription")}
+            />
+          )}
         </Row>
       ) : (
         <Card padding="xs">

@@ -90,14 +90,11 @@ export function usePostForm(kind: PostKind, post: Post | undefined): PostForm {
     });
   }
 
-  const form: PostForm = useAppForm({
+  const form = useAppForm({
     schema: formFields.pipe(asWhole),
     defaultValues,
     async onSubmit(values, draft) {
       const body = postOf(kind, values, timeZone);
-      const lacksContact = kindHas(kind, "contactPhone") && !body.contactPhone && !body.contactEmail;
-      if (!post && lacksContact && !(await confirmMissingContact())) return form.setFocus("contactPhone");
-
       const saved = await saveRecord(boardRoutes, post, body, {
         label: headlineOf(body),
         attachments: values.attachments,
@@ -108,5 +105,15 @@ export function usePostForm(kind: PostKind, post: Post | undefined): PostForm {
       back();
     },
   });
-  return form;
+
+  // The prompt precedes `form.submit`, which suspends the guard against leaving the form.
+  async function submit(): Promise<void> {
+    const { contactPhone, contactEmail } = form.getValues();
+    const lacksContact = !post && kindHas(kind, "contactPhone") && !contactPhone && !contactEmail;
+    const shouldPrompt = lacksContact && (await form.trigger());
+    if (shouldPrompt && !(await confirmMissingContact())) return form.setFocus("contactPhone");
+    await form.submit();
+  }
+
+  return { ...form, submit };
 }
