@@ -44,6 +44,14 @@ describe("sign-in", () => {
     expect(screen.getByText("Wolf im Revier")).toBeVisible();
   });
 
+  test("a deep link received while signed out opens after sign-in", async () => {
+    await launchApp();
+    await openDeepLink(`${SERVER_URL}/more/settings/name`);
+    await openDeepLink(`waidkreis://sign-in#token=${requestLinkToken(api, users.member.email)}`);
+    await pressControl("Jetzt anmelden");
+    expect(screen.getByLabelText("Dein Name")).toBeVisible();
+  });
+
   test("an invitation link supplies the code for joining", async () => {
     await launchApp({ user: users.newcomer, url: `${SERVER_URL}/join#code=${api.database.group.inviteCode}` });
     await enterText("Dein Name", "Nora Timm");

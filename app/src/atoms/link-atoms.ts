@@ -1,4 +1,5 @@
 import { atom } from "jotai";
+import { sessionAtom } from "./session-atoms";
 import { store } from "./store";
 import { storedAtom } from "./stored-atom";
 
@@ -10,9 +11,14 @@ export const inviteCodeAtom = storedAtom("invite-code", "");
 /** Stored, because the system may close the app or reload the page while the user reads the sign-in mail. */
 export const signInRequestAtom = storedAtom<{ email: string; expiresAt: number } | null>("sign-in-request", null);
 
-export function takeLink(url: string): void {
+/** The path of a deep link that was opened without a session. It becomes the initial route after sign-in. */
+export const deferredPathAtom = storedAtom("deferred-path", "");
+
+export function handleIncomingLink(url: string): void {
+  const path = /\/(news|map|calendar|board|more)([/?][^#]*)?$/.exec(url)?.[0];
   const token = /sign-in#token=([\w-]+)/.exec(url)?.[1];
   const code = /join#code=([\w-]+)/.exec(url)?.[1];
   if (token) store.set(signInTokenAtom, token);
   if (code) store.set(inviteCodeAtom, code);
+  if (path && !store.get(sessionAtom)) store.set(deferredPathAtom, path);
 }

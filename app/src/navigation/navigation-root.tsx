@@ -1,12 +1,13 @@
 import {
   DarkTheme,
   DefaultTheme,
+  getStateFromPath,
   NavigationContainer,
   type LinkingOptions,
   type ParamListBase,
 } from "@react-navigation/native";
 import { useAtomValue } from "jotai";
-import { useMemo, type ReactNode } from "react";
+import { useMemo, useState, type ReactNode } from "react";
 import { useTheme } from "react-native-paper";
 import { servicesAtom } from "../atoms/services-atoms";
 import { ModalHost } from "../components/common/modal-portal";
@@ -19,10 +20,12 @@ export type LinkingConfig = LinkingOptions<ParamListBase>["config"];
 
 interface Props {
   linkingConfig: LinkingConfig;
+  /** Overrides the launch URL if it matches a route. */
+  initialPath?: string;
   children: ReactNode;
 }
 
-export function NavigationRoot({ linkingConfig, children }: Props): ReactNode {
+export function NavigationRoot({ linkingConfig, initialPath, children }: Props): ReactNode {
   const { serverUrl } = useAtomValue(servicesAtom);
   const base = useTheme().dark ? DarkTheme : DefaultTheme;
   const { page } = useColors();
@@ -31,8 +34,9 @@ export function NavigationRoot({ linkingConfig, children }: Props): ReactNode {
     () => ({ prefixes: [APP_LINK_PREFIX, serverUrl], config: linkingConfig }),
     [linkingConfig, serverUrl],
   );
+  const [initialState] = useState(() => (initialPath ? getStateFromPath(initialPath, linkingConfig) : undefined));
   return (
-    <NavigationContainer theme={theme} linking={linking} documentTitle={{ enabled: false }}>
+    <NavigationContainer theme={theme} linking={linking} initialState={initialState} documentTitle={{ enabled: false }}>
       <ModalHost>
         {children}
         <QuestionDialog />

@@ -1,7 +1,9 @@
 import type { User } from "@waidkreis/contracts/schemas/account";
-import { useState, type ReactNode } from "react";
+import { useAtom } from "jotai";
+import { useEffect, useState, type ReactNode } from "react";
 import { StyleSheet } from "react-native";
 import { SafeAreaView, type Edge } from "react-native-safe-area-context";
+import { deferredPathAtom } from "../atoms/link-atoms";
 import { HomeBarContext } from "../components/common/screen";
 import { HomeBar } from "../components/home/home-bar";
 import { OfflineBar } from "../components/home/offline-bar";
@@ -52,9 +54,11 @@ function SessionServices(): ReactNode {
 /** The layout is computed once per mount. The parent remounts this when the user's group, role or status changes. */
 export function SignedInNavigator({ user }: { user: User }): ReactNode {
   const [{ navigator, linkingConfig, safeAreaEdges }] = useState(() => createLayout(user));
+  const [deferredPath, setDeferredPath] = useAtom(deferredPathAtom);
+  useEffect(() => setDeferredPath(""), [setDeferredPath]);
   return (
     <UserContext value={user}>
-      <NavigationRoot linkingConfig={linkingConfig}>
+      <NavigationRoot linkingConfig={linkingConfig} initialPath={deferredPath}>
         <SafeAreaView edges={safeAreaEdges} style={styles.fill}>
           <OfflineBar />
           <HomeBarContext value={HOME_BAR}>{navigator}</HomeBarContext>

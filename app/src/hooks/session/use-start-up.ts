@@ -1,5 +1,5 @@
 import { useEffect } from "react";
-import { takeLink } from "../../atoms/link-atoms";
+import { handleIncomingLink } from "../../atoms/link-atoms";
 import { restoreSession } from "../../atoms/session-atoms";
 import { storedAtomsLoaded } from "../../atoms/stored-atom";
 import { onIncomingLink } from "../../services/incoming-links";
@@ -15,7 +15,7 @@ async function restoreStoredState(): Promise<true> {
 /** Reads preferences, session and cache from the device. It waits for no request. */
 export function useStartUp(): AsyncValue<true> {
   useEffect(() => {
-    const links = storedAtomsLoaded().then(() => onIncomingLink(takeLink));
+    const links = storedAtomsLoaded().then(() => onIncomingLink(handleIncomingLink));
     const stopFollowingTabs = onChangeElsewhere("session-token", () => void restoreSession());
     return () => {
       stopFollowingTabs();
