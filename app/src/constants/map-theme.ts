@@ -38,4 +38,4 @@ export const MARKER_SIZES = {
 } as const;
 
 /** Keeps framed pins and their captions inside the map, and clear of its buttons. */
-export const PIN_FRAME_PADDING = 76;
+export const PIN_FRAME_PADDING = 84;

@@ -1,6 +1,7 @@
 import type { ImportProblem } from "@waidkreis/contracts/schemas/imports";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
+import { SPACE } from "../../constants/theme";
 import { useFormat } from "../../hooks/common/use-format";
 import type { Offered, Ticks } from "../../hooks/imports/use-ticks";
 import { AppText } from "../common/app-text";
@@ -102,7 +103,7 @@ export function ImportReview({ file, lists, ticks, onSave, children }: Props): R
 function KnownEntry({ label, hint }: Omit<Offer, "item">): ReactNode {
   return (
     <Card padding="sm">
-      <Row gap="md">
+      <Row gap="md" style={{ paddingVertical: SPACE.xs }}>
         <Icon name="minus" color="muted" size={28} />
         <Column gap="none" grow>
           <AppText color="muted">{label}</AppText>

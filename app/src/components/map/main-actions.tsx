@@ -18,13 +18,14 @@ import { NewTerritoryButtons } from "../territory/new-territory-buttons";
 import { MapButton } from "./map-button";
 import { MapPanel } from "./map-panel";
 
-/** Without it, a map whose reservations or defects failed to load would show every stand as free and safe. */
-function LoadFailureNote(): ReactNode {
+/** Without it, a map whose reservations or defects are missing would show every stand as free and safe. */
+function MissingDataNote(): ReactNode {
   const { t } = useTranslation();
   const reads = [useList(facilityRoutes.list), useList(facilityRoutes.listDefects), useGroupReservations()];
-  const failedReads = reads.filter(({ data, error }) => !data && error);
-  if (failedReads.length === 0) return null;
-  const retryReads = (): Promise<unknown> => Promise.all(failedReads.map((read) => read.refetch()));
+  const missingReads = reads.filter(({ data }) => !data);
+  if (missingReads.length === 0) return null;
+  if (missingReads.every(({ error }) => !error)) return <Note text={t("map.loading")} />;
+  const retryReads = (): Promise<unknown> => Promise.all(missingReads.map((read) => read.refetch()));
   return (
     <Note tone="danger" text={t("map.incomplete")}>
       <Button look="quiet" icon="refresh" label={t("common.retry")} onPress={retryReads} />
@@ -42,7 +43,7 @@ export function MainActions({ hasTerritory, takenNow }: { hasTerritory: boolean;
   const unsentText = t("map.unsent", { count: unsent });
   return (
     <>
-      <LoadFailureNote />
+      <MissingDataNote />
       {unsent > 0 && (
         <MapButton icon="tray-arrow-up" label={unsentText} text={unsentText} onPress={() => open("Outbox")} />
       )}

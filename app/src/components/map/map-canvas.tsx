@@ -34,7 +34,7 @@ export interface MapCanvasProps extends MapEvents, MapSlots {
   faults?: Point[][];
   /** What to show until the user touches the map. By default, everything on it. */
   frame?: Point[];
-  /** Pixels to keep between `frame` and the edges of the map. */
+  /** Pixels to keep between `frame` and the sides of the map. */
   framePadding?: number;
   startsAtUser?: boolean;
   /** Each new function moves the camera once. */

@@ -99,13 +99,16 @@ export function extentOf([west, south, east, north]: Bounds, zoom: number): Pixe
   return { ...corner, width, height };
 }
 
-/** The closest camera that shows all `points` above the `covered` bottom pixels, and `padding` pixels from each edge. */
+/**
+ * The closest camera that shows all `points` above the `covered` bottom pixels. They stay `padding` pixels from the
+ * sides, and half as far from the top and bottom, since captions are wider than tall.
+ */
 export function framing(points: Point[], size: Size, covered = 0, padding = 0): Camera {
   const { x, y, width, height } = extentOf(boundsOf(points), 0);
-  const getUsableLength = (length: number): number => clamp(length - 2 * padding, 0.5 * length, 0.9 * length);
-  const zoom = Math.log2(
-    Math.min(getUsableLength(size.width) / width, getUsableLength(size.height - covered) / height),
-  );
+  const visibleHeight = size.height - covered;
+  const usableWidth = clamp(size.width - 2 * padding, 0.5 * size.width, 0.9 * size.width);
+  const usableHeight = clamp(visibleHeight - padding, 0.5 * visibleHeight, 0.9 * visibleHeight);
+  const zoom = Math.log2(Math.min(usableWidth / width, usableHeight / height));
   const middle = unproject({ x: x + width / 2, y: y + height / 2 }, 0);
   return holding(middle, { x: 0, y: -covered / 2 }, Math.min(zoom, ZOOM.closeUp));
 }
