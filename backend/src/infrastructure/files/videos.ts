@@ -1,3 +1,4 @@
+import { MEGABYTE } from "@waidkreis/contracts/rules/limits";
 import {
   Conversion,
   FilePathSource,
@@ -15,6 +16,9 @@ import {
 
 // Its remarks on odd files would break up the structured log.
 Logging.level = LogLevel.Silent;
+
+/** The default of 16 MB leaves several such buffers awaiting garbage collection during a large copy. */
+const WRITE_CHUNK_BYTES = MEGABYTE;
 
 async function reading<Result>(path: string, work: (input: Input) => Promise<Result>): Promise<Result> {
   const input = new Input({ source: new FilePathSource(path), formats: [MP4, QTFF, WEBM] });
@@ -53,7 +57,7 @@ export function copyVideo(from: string, to: string): Promise<boolean> {
     // An index at the front would mean holding every packet in memory. Players fetch it from the end by range.
     const format =
       (await input.getFormat()) === WEBM ? new WebMOutputFormat() : new Mp4OutputFormat({ fastStart: false });
-    const output = new Output({ format, target: new FilePathTarget(to) });
+    const output = new Output({ format, target: new FilePathTarget(to, { chunkSize: WRITE_CHUNK_BYTES }) });
     try {
       const conversion = await Conversion.init({
         input,
