@@ -1,4 +1,6 @@
 import { fireEvent, screen } from "@testing-library/react-native";
+import { boardRoutes } from "@waidkreis/contracts/routes/board";
+import { LIMITS } from "@waidkreis/contracts/rules/limits";
 import { Directory, File, Paths } from "expo-file-system";
 import { AccessibilityInfo, Platform } from "react-native";
 import { api, ids, launchApp, launchScreen, SERVER_URL, users } from "./support/app-harness";
@@ -145,6 +147,15 @@ describe("video", () => {
   test("a clip longer than 60 seconds is rejected on the device", async () => {
     await pickReel(61);
     expect(screen.getByText(/Erlaubt sind höchstens 60 Sekunden/)).toBeVisible();
+  });
+
+  test("a deep link opens a reel that is not on the first page", async () => {
+    for (let index = 0; index < LIMITS.pageSize; index++) {
+      await advanceTime(1_000);
+      api.callRoute(users.admin, boardRoutes.create, { body: { kind: "reel", title: "Neuer", videoId: ids.video } });
+    }
+    await launchScreen(users.member, "Reels", { id: ids.reel });
+    expect(screen.getByRole("heading", { name: "Rotte an der Suhle" })).toBeVisible();
   });
 
   test("a reel streams muted, with the bearer token", async () => {

@@ -38,3 +38,12 @@ export function usePost(id: string | undefined): Read<Post> {
   const mapped = useRecord({ get: boardRoutes.get, list: boardRoutes.sightings }, id);
   return listed.updatedAt >= mapped.updatedAt ? listed : mapped;
 }
+
+/** The loaded pages of reels. The reel `startId` is prepended if a deep link names one beyond those pages. */
+export function useReels(startId: string): Read<Post[]> {
+  const list = usePosts("reel");
+  const isMissing = list.data?.every(({ id }) => id !== startId);
+  const { data: linkedPost } = usePost(isMissing ? startId : undefined);
+  const [linkedReel] = useRemaining(linkedPost?.kind === "reel" ? [linkedPost] : []) ?? [];
+  return list.data && linkedReel ? { ...list, data: [linkedReel, ...list.data] } : list;
+}

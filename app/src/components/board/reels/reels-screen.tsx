@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { SafeAreaView } from "react-native-safe-area-context";
 import { COLUMN, PALETTES, SPACE } from "../../../constants/theme";
-import { usePosts } from "../../../hooks/board/use-posts";
+import { useReels } from "../../../hooks/board/use-posts";
 import { useNavigate } from "../../../hooks/routing/use-navigate";
 import { IconButton } from "../../common/icon-button";
 import { Loaded } from "../../common/loaded";
@@ -15,7 +15,7 @@ import { OVER_VIDEO, ReelPager } from "./reel-pager";
 export function ReelsScreen({ id }: { id: string }): ReactNode {
   const { t } = useTranslation();
   const { back } = useNavigate();
-  const read = usePosts("reel");
+  const read = useReels(id);
   if (!read.data?.length) {
     return (
       <Screen title={t("board.kinds.reel.segment")}>
