@@ -151,7 +151,7 @@ describe("video", () => {
 
   test("a deep link opens a reel that is not on the first page", async () => {
     for (let index = 0; index < LIMITS.pageSize; index++) {
-      await advanceTime(1_000);
+      jest.advanceTimersByTime(1_000);
       api.callRoute(users.admin, boardRoutes.create, { body: { kind: "reel", title: "Neuer", videoId: ids.video } });
     }
     await launchScreen(users.member, "Reels", { id: ids.reel });

@@ -15,6 +15,8 @@ const personalKind = z.enum([
   "standAssigned",
   "standMoved",
   "standWithdrawn",
+  "eventMoved",
+  "eventCancelled",
   "shotPassedOn",
   "shotBooked",
   "shotDismissed",

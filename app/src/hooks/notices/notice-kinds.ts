@@ -42,6 +42,8 @@ export const NOTICE_KINDS: Record<NoticeKind, KindOfNotice> = {
   standMoved: ofHuntPlan,
   // The hunt itself may be gone.
   standWithdrawn: ofReservation,
+  eventMoved: { icon: "calendar-clock-outline", outdates: ["events"], open: ({ open }, id) => open("Event", { id }) },
+  eventCancelled: { icon: "calendar-remove-outline", outdates: ["events"], open: ({ openTab }) => openTab("Calendar") },
   shotPassedOn: ofShot,
   shotBooked: ofShot,
   shotDismissed: ofShot,
