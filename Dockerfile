@@ -20,4 +20,4 @@ USER node
 ENV NODE_ENV=production HOST=0.0.0.0 PORT=3000 MEDIA_DIR=/media-files
 EXPOSE 3000
 HEALTHCHECK --start-period=60s CMD ["node", "-e", "fetch('http://127.0.0.1:3000/api/health').then((r) => process.exit(r.ok ? 0 : 1))"]
-CMD ["node", "backend/dist/main.js"]
+CMD ["node", "--max-old-space-size=1024", "backend/dist/main.js"]

@@ -1,12 +1,14 @@
 import { execFileSync, spawn } from "node:child_process";
 import { once } from "node:events";
-import { fileURLToPath } from "node:url";
+import rootManifest from "../../../package.json" with { type: "json" };
 
-const MAIN = fileURLToPath(new URL("../../dist/main.js", import.meta.url));
+const REPOSITORY_ROOT = new URL("../../..", import.meta.url);
+const NODE_ARGUMENTS = rootManifest.scripts.start.split(" ").slice(1);
 
 /** The built backend as `npm start` runs it, on a free loopback port. If it does not start, this rejects with its output. */
 export async function startProcess(settings: Record<string, string>) {
-  const child = spawn(process.execPath, [MAIN], {
+  const child = spawn(process.execPath, NODE_ARGUMENTS, {
+    cwd: REPOSITORY_ROOT,
     env: { ...process.env, HOST: "127.0.0.1", PORT: "0", LOG_LEVEL: "info", ...settings },
   });
   const closed = once(child, "close");

@@ -2,7 +2,7 @@ import { boardRoutes } from "@waidkreis/contracts/routes/board";
 import { onMapSince } from "@waidkreis/contracts/rules/board";
 import type { Context } from "../../core/context";
 import { pageOf, wholeList } from "../../core/factories/list-factory";
-import { postResponse } from "../../core/factories/post-factory";
+import { toPostResponse } from "../../core/factories/post-factory";
 import { found } from "../../core/refusal";
 import { changePost, createPost, describePost, removePost } from "../../core/services/post-service";
 import { decideEntry, joinRegister } from "../../core/services/register-service";
@@ -14,13 +14,13 @@ export function boardController({ handle }: Router, context: Context): void {
   const { db } = context;
 
   handle(boardRoutes.list, async ({ actor, query }) => {
-    const posts = (await listPosts(db, actor, query)).map((post) => postResponse(post, actor.id));
+    const posts = (await listPosts(db, actor, query)).map((post) => toPostResponse(post, actor.id));
     return pageOf(posts, ({ createdAt, id }) => ({ at: createdAt, id }));
   });
 
   handle(boardRoutes.sightings, async ({ actor }) => {
     const sightings = await listSightings(db, actor, onMapSince(context.now()));
-    return wholeList(sightings.map((post) => postResponse(post, actor.id)));
+    return wholeList(sightings.map((post) => toPostResponse(post, actor.id)));
   });
 
   handle(boardRoutes.get, async ({ actor, params }) => found(await describePost(db, actor, params.id)));

@@ -3,10 +3,17 @@ import type { Post, PostFields } from "@waidkreis/contracts/schemas/board";
 import type { Language } from "@waidkreis/contracts/schemas/common";
 import type { AuthoredPost } from "../../infrastructure/repositories/post-repository";
 
-/** Shapes every post that leaves the server. It is the one place that drops an anonymous author. */
-export function postResponse(post: AuthoredPost, viewerId: string): Post {
-  const mine = post.authorId === viewerId;
-  return post.anonymous ? { ...post, mine, authorId: null, authorName: null } : { ...post, mine };
+/**
+ * Builds the response for every post that leaves the server, and is the only code that removes an anonymous author.
+ * Mutates `row`, because copying its 27 columns measurably slows the board list.
+ */
+export function toPostResponse(row: AuthoredPost, viewerId: string): Post {
+  const post: Post = Object.assign(row, { mine: row.authorId === viewerId });
+  if (post.anonymous) {
+    post.authorId = null;
+    post.authorName = null;
+  }
+  return post;
 }
 
 /** "Rehwild · Rücken · 1,8 kg" */

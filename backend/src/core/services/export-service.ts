@@ -4,11 +4,11 @@ import { holdingsOfGroup, holdingsOfUser, type Holdings } from "../../infrastruc
 import { findGroup } from "../../infrastructure/repositories/group-repository";
 import { listMembers } from "../../infrastructure/repositories/user-repository";
 import type { Account, Actor, Context } from "../context";
-import { postResponse } from "../factories/post-factory";
+import { toPostResponse } from "../factories/post-factory";
 import { describeUser } from "./account-service";
 
 function archive(context: Context, viewer: Account, head: object, { records, posts, files }: Holdings): Readable {
-  const boardPosts = posts.map((post) => postResponse(post, viewer.id));
+  const boardPosts = posts.map((post) => toPostResponse(post, viewer.id));
   return archiveOf(
     { exportedAt: context.now(), ...head, ...records, boardPosts },
     files.map(({ key, contentType }) => ({

@@ -9,7 +9,7 @@ import { deletePostsBy, findPost, postRecords } from "../../infrastructure/repos
 import { territoryRecords } from "../../infrastructure/repositories/territory-repository";
 import type { PostRow } from "../../infrastructure/schema/board";
 import type { Actor, Context } from "../context";
-import { postResponse, venisonPushTitle } from "../factories/post-factory";
+import { toPostResponse, venisonPushTitle } from "../factories/post-factory";
 import { found, invalid, Refusal } from "../refusal";
 import { attachFiles, releaseFiles } from "./attachment-service";
 import { createOnce } from "./create-once";
@@ -18,7 +18,7 @@ import { enterRegister } from "./register-service";
 
 export async function describePost(db: Executor, actor: Actor, id: string): Promise<Post | undefined> {
   const post = await findPost(db, actor, id);
-  return post && postResponse(post, actor.id);
+  return post && toPostResponse(post, actor.id);
 }
 
 /** Checks a post as a whole, and returns the fields to store. */
@@ -62,7 +62,7 @@ export function createPost(context: Context, actor: Actor, post: NewPost): Promi
         const push = { kind, targetId: id, title: venisonPushTitle(row, actor.language) };
         await announce(tx, actor, push, await listUsersHiding(tx, actor.id));
       }
-      return postResponse({ ...row, authorName: actor.displayName }, actor.id);
+      return toPostResponse({ ...row, authorName: actor.displayName }, actor.id);
     },
   });
 }
@@ -79,7 +79,7 @@ export function changePost(context: Context, actor: Actor, id: string, changes: 
     const fields = await settledFields(tx, actor, after, context.now());
     const row = found(await postRecords.update(tx, actor.groupId, id, fields));
     await attachFilesOf(tx, actor, row);
-    return postResponse({ ...before, ...row }, actor.id);
+    return toPostResponse({ ...before, ...row }, actor.id);
   });
 }
 

@@ -5,7 +5,7 @@ import { listReportedPosts } from "../../infrastructure/repositories/post-reposi
 import { listEntries } from "../../infrastructure/repositories/register-repository";
 import { listPendingMembers } from "../../infrastructure/repositories/user-repository";
 import type { Actor, Context } from "../context";
-import { postResponse } from "../factories/post-factory";
+import { toPostResponse } from "../factories/post-factory";
 import { listAdvertReviews } from "./advert-review-service";
 
 /** All that waits for an admin's decision. */
@@ -25,7 +25,7 @@ export async function gatherWaiting(context: Context, actor: Actor): Promise<Wai
     joinRequests,
     registerEntries: entries.filter(({ approved, declined }) => !approved && !declined),
     adverts: reviews.filter(({ approved }) => approved === null),
-    reportedPosts: posts.map((post) => ({ post: postResponse(post, actor.id), complaints: about(post.id) })),
+    reportedPosts: posts.map((post) => ({ post: toPostResponse(post, actor.id), complaints: about(post.id) })),
     reportedAdverts: reviews
       .filter(({ id, approved }) => approved && about(id).length > 0)
       .map((advert) => ({ advert, complaints: about(advert.id) })),

@@ -8,7 +8,7 @@ import { complaints, hiddenAuthors, hiddenPosts } from "../schema/moderation";
 import { groupRecords } from "./group-records";
 import { PAGE_FETCH, readCursor } from "./paging";
 
-/** It names the author of an anonymous post too, so it leaves the server only through `postResponse`. */
+/** It names the author of an anonymous post too, so it leaves the server only through `toPostResponse`. */
 export type AuthoredPost = PostRow & { authorName: string };
 type Viewer = Pick<Actor, "id" | "groupId" | "role">;
 

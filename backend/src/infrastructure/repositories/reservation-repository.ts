@@ -7,7 +7,7 @@ import { users } from "../schema/accounts";
 import { facilities } from "../schema/map";
 import { reservations, type NewReservationRow } from "../schema/reservations";
 
-type Reading = (db: Executor) => { execute(values: Record<string, unknown>): Promise<Reservation[]> };
+type ReservationQuery = (db: Executor) => { execute(values: Record<string, unknown>): Promise<Reservation[]> };
 
 const { id, groupId, facilityId, userId, start, end, status, eventId, guestName } = reservations;
 const given = sql.placeholder;
@@ -16,26 +16,28 @@ const endsLater = and(isActive, gt(end, given("start")));
 const overlaps = and(endsLater, lt(start, given("end")));
 const inGroup = eq(groupId, given("groupId"));
 
-function reading(name: string, ...conditions: (SQL | undefined)[]): Reading {
-  const names = { facilityName: facilities.name, userName: users.displayName };
-  return prepared((db) =>
-    db
-      .select({ id, facilityId, userId, start, end, status, eventId, guestName, ...names })
+function prepareReservationQuery(name: string, ...conditions: (SQL | undefined)[]): ReservationQuery {
+  return prepared((db) => {
+    // Subqueries always use the primary key. With joins, the planner scans both tables whole for a large group.
+    const facility = db.select({ name: facilities.name }).from(facilities).where(eq(facilities.id, facilityId));
+    const user = db.select({ name: users.displayName }).from(users).where(eq(users.id, userId));
+    const facilityName = sql<string>`${facility}`.as("facility_name");
+    const userName = sql<string>`${user}`.as("user_name");
+    return db
+      .select({ id, facilityId, userId, start, end, status, eventId, guestName, facilityName, userName })
       .from(reservations)
-      .innerJoin(facilities, eq(facilities.id, facilityId))
-      .innerJoin(users, eq(users.id, userId))
       .where(and(...conditions))
-      .orderBy(start, facilities.name, id)
-      .prepare(`reservations_${name}`),
-  );
+      .orderBy(start, facilityName, id)
+      .prepare(`reservations_${name}`);
+  });
 }
 
-const byId = reading("by_id", inGroup, eq(id, given("id")));
-const ofUser = reading("of_user", eq(userId, given("userId")), endsLater);
-const ofGroup = reading("of_group", inGroup, endsLater);
-const ofSpan = reading("of_span", inGroup, overlaps, lt(end, given("latestEnd")));
-const ofStands = reading("of_stands", sql`${facilityId} = any(${given("facilityIds")})`, overlaps);
-const ofEvent = reading("of_event", eq(eventId, given("eventId")), isActive);
+const byId = prepareReservationQuery("by_id", inGroup, eq(id, given("id")));
+const ofUser = prepareReservationQuery("of_user", eq(userId, given("userId")), endsLater);
+const ofGroup = prepareReservationQuery("of_group", inGroup, endsLater);
+const ofSpan = prepareReservationQuery("of_span", inGroup, overlaps, lt(end, given("latestEnd")));
+const ofStands = prepareReservationQuery("of_stands", sql`${facilityId} = any(${given("facilityIds")})`, overlaps);
+const ofEvent = prepareReservationQuery("of_event", eq(eventId, given("eventId")), isActive);
 
 export async function findReservation(db: Executor, groupId: string, id: string): Promise<Reservation | undefined> {
   return (await byId(db).execute({ groupId, id }))[0];
