@@ -1,12 +1,15 @@
 import { sql } from "drizzle-orm";
-import { drizzle, type NodePgDatabase, type NodePgQueryResultHKT } from "drizzle-orm/node-postgres";
-import type { PgDatabase } from "drizzle-orm/pg-core";
+import { drizzle, type NodePgDatabase } from "drizzle-orm/node-postgres";
 import { userInfo } from "node:os";
 import pg from "pg";
 
-export type Database = NodePgDatabase & { $client: pg.Pool };
-/** The database or a transaction in it. */
-export type Executor = PgDatabase<NodePgQueryResultHKT>;
+/** The database or a transaction in it. Transactions do not nest. */
+export type Executor = Omit<NodePgDatabase, "transaction">;
+
+export interface Database extends Executor {
+  $client: pg.Pool;
+  transaction<Result>(callback: (tx: Executor) => Promise<Result>): Promise<Result>;
+}
 
 export function openDatabase(url: string, poolSize: number, onLostConnection: (error: Error) => void): Database {
   // As psql does; pg alone looks only at $USER, which services often lack.
@@ -15,34 +18,37 @@ export function openDatabase(url: string, poolSize: number, onLostConnection: (e
   // Without these listeners a cut connection, idle or in use, would end the process.
   pool.on("error", onLostConnection);
   pool.on("connect", (client) => client.on("error", onLostConnection));
-  return Object.assign(drizzle({ client: pool, casing: "snake_case" }), { transaction: transactionOn(pool) });
+  const transaction: Database["transaction"] = (callback) => runTransaction(pool, callback);
+  return Object.assign(drizzle({ client: pool, casing: "snake_case" }), { transaction });
 }
 
-/** For a pooled connection, or a transaction on one: the executor that lasts as long as that connection. */
-const lasting = new WeakMap<pg.PoolClient | Executor, NodePgDatabase>();
+const executorsByClient = new WeakMap<pg.PoolClient, Executor>();
 
-// Drizzle makes a new executor for each transaction, which would have every statement in it built anew.
-function transactionOn(pool: pg.Pool): Database["transaction"] {
-  return async (work, config) => {
-    const client = await pool.connect();
-    const connection = lasting.get(client) ?? drizzle({ client, casing: "snake_case" });
-    lasting.set(client, connection);
-    try {
-      return await connection.transaction((tx) => {
-        lasting.set(tx, connection);
-        return work(tx);
-      }, config);
-    } finally {
-      client.release();
-    }
-  };
+/**
+ * Replaces Drizzle's `transaction`, which creates an executor per call and so rebuilds every prepared statement.
+ * This keeps one executor per pooled client.
+ */
+async function runTransaction<Result>(pool: pg.Pool, callback: (tx: Executor) => Promise<Result>): Promise<Result> {
+  const client = await pool.connect();
+  const executor = executorsByClient.get(client) ?? drizzle({ client, casing: "snake_case" });
+  executorsByClient.set(client, executor);
+  try {
+    await client.query("begin");
+    const result = await callback(executor);
+    await client.query("commit");
+    return result;
+  } catch (error) {
+    await client.query("rollback");
+    throw error;
+  } finally {
+    client.release();
+  }
 }
 
-/** Builds a hot statement once instead of on every call. */
+/** Builds a statement once per executor instead of on every call. */
 export function prepared<Statement>(build: (db: Executor) => Statement): (db: Executor) => Statement {
   const statements = new WeakMap<Executor, Statement>();
-  return (executor) => {
-    const db = lasting.get(executor) ?? executor;
+  return (db) => {
     const statement = statements.get(db) ?? build(db);
     statements.set(db, statement);
     return statement;

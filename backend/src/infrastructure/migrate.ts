@@ -1,3 +1,4 @@
+import { drizzle } from "drizzle-orm/node-postgres";
 import { migrate } from "drizzle-orm/node-postgres/migrator";
 import { MIGRATIONS_DIR } from "../paths";
 import { lock, type Database } from "./database";
@@ -7,7 +8,7 @@ import { migrateJobQueue } from "./job-queue";
 export function migrateDatabase(db: Database): Promise<void> {
   return db.transaction(async (tx) => {
     await lock(tx, "migrations");
-    await migrate(db, { migrationsFolder: MIGRATIONS_DIR });
+    await migrate(drizzle({ client: db.$client }), { migrationsFolder: MIGRATIONS_DIR });
     await migrateJobQueue(db);
   });
 }

@@ -28,12 +28,16 @@ export function sumTotals(parts: HarvestTotals[]): HarvestTotals {
   return { shot: sum("shot"), fallen: sum("fallen"), wolfKill: sum("wolfKill") };
 }
 
+function toHarvestLine({ species, ageClass, target, shot, fallen, wolfKill }: Omit<HarvestLine, "light">): HarvestLine {
+  return { species, ageClass, target, shot, fallen, wolfKill, light: lightOf({ target, shot }) };
+}
+
 /** The lines of an overview: each with its light, in the catalogue's order. */
 export function overviewOf(tallies: Omit<HarvestLine, "light">[]): HarvestLine[] {
   return tallies
     .map((tally) => ({ rank: RANKS.get(classKey(tally)) ?? 0, tally }))
     .sort((one, other) => one.rank - other.rank)
-    .map(({ tally }) => ({ ...tally, light: lightOf(tally) }));
+    .map(({ tally }) => toHarvestLine(tally));
 }
 
 /** An overview leaves out a class with neither target nor reports. */

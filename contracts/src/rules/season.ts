@@ -1,4 +1,5 @@
-import { zoned, type Moment } from "./time";
+import { tzOffset } from "@date-fns/tz";
+import { millis, MINUTE_MS, type Moment } from "./time";
 
 /** How a group reckons its hunting year. */
 export interface HuntingCalendar {
@@ -8,8 +9,9 @@ export interface HuntingCalendar {
 
 /** The calendar year in which the season of that moment began. */
 export function seasonYearOf(moment: Moment, { timeZone, seasonStartMonth }: HuntingCalendar): number {
-  const local = zoned(moment, timeZone);
-  return local.getFullYear() - (local.getMonth() + 1 < seasonStartMonth ? 1 : 0);
+  const offsetMs = tzOffset(timeZone, new Date(moment)) * MINUTE_MS;
+  const wallClock = new Date(millis(moment) + offsetMs);
+  return wallClock.getUTCFullYear() - (wallClock.getUTCMonth() + 1 < seasonStartMonth ? 1 : 0);
 }
 
 function spanningLabel(year: number): string {

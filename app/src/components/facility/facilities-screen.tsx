@@ -1,6 +1,8 @@
 import { facilityRoutes } from "@waidkreis/contracts/routes/facilities";
 import { territoryAt } from "@waidkreis/contracts/rules/polygon";
 import { matchesSearch } from "@waidkreis/contracts/rules/search";
+import type { Facility } from "@waidkreis/contracts/schemas/facilities";
+import type { Territory } from "@waidkreis/contracts/schemas/territories";
 import { useMemo, useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { FACILITY_ICONS } from "../../constants/facilities";
@@ -18,6 +20,16 @@ import { ListScreen } from "../common/list-screen";
 import { QueuedItems } from "../outbox/queued-items";
 import { FacilityCard } from "./facility-card";
 
+/** The point-in-polygon test is too slow to run for every facility on mount, so it is lazy and memoized. */
+function createTerritoryNameLookup(territories: Territory[]): (facility: Facility) => string {
+  const namesByFacility = new WeakMap<Facility, string>();
+  return (facility) => {
+    const name = namesByFacility.get(facility) ?? territoryAt(territories, facility)?.name ?? "";
+    namesByFacility.set(facility, name);
+    return name;
+  };
+}
+
 export function FacilitiesScreen(): ReactNode {
   const { t, i18n } = useTranslation();
   const { open } = useNavigate();
@@ -31,12 +43,11 @@ export function FacilitiesScreen(): ReactNode {
 
   const rows = useMemo(() => {
     const { compare } = new Intl.Collator(i18n.language, { numeric: true });
-    return read.data
-      ?.map((facility) => ({ ...facility, territory: territoryAt(territories, facility)?.name ?? "" }))
-      .sort((one, other) => compare(one.name, other.name));
-  }, [read.data, territories, i18n.language]);
+    return read.data?.slice().sort((one, other) => compare(one.name, other.name));
+  }, [read.data, i18n.language]);
+  const getTerritoryName = useMemo(() => createTerritoryNameLookup(territories), [territories]);
   const matches = rows?.filter(
-    ({ name, type, territory }) => !search || matchesSearch(search, name, territory, t(`facilities.types.${type}`)),
+    (row) => !search || matchesSearch(search, row.name, getTerritoryName(row), t(`facilities.types.${row.type}`)),
   );
 
   return (
@@ -52,7 +63,7 @@ export function FacilitiesScreen(): ReactNode {
       renderItem={(row) => (
         <FacilityCard
           facility={row}
-          detail={row.territory}
+          detail={getTerritoryName(row)}
           concerns={concernsAbout(row)}
           occupancy={occupancy.get(row.id)}
         />
