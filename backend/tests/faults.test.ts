@@ -6,19 +6,20 @@ import { Mailbox, secretsIn } from "@waidkreis/dev/server/mailbox";
 import { createStage } from "@waidkreis/dev/server/stage";
 import { once } from "node:events";
 import { connect, createServer } from "node:net";
+import { setTimeout as sleep } from "node:timers/promises";
 import pg from "pg";
-import { afterAll, expect, inject, onTestFinished, test } from "vitest";
+import { afterAll, expect, inject, onTestFinished, test, vi } from "vitest";
 import { smtpMailer } from "../src/infrastructure/mail/smtp-mailer";
 import { startSmtpInbox } from "./support/smtp-inbox";
 import { outcome, testServer } from "./support/test-server";
 
-/** A loopback relay to the test's database, whose cable can be pulled. */
-async function cableTo(databaseUrl) {
+/** A loopback TCP proxy to the test's database, which can drop and refuse connections. */
+async function startDatabaseProxy(databaseUrl) {
   const { host, port, user, password, database } = new pg.Client(databaseUrl);
   const sockets = new Set();
-  let pulled = false;
+  let isDisconnected = false;
   const relay = createServer((near) => {
-    if (pulled) return near.destroy();
+    if (isDisconnected) return near.destroy();
     const far = host.startsWith("/") ? connect(`${host}/.s.PGSQL.${port}`) : connect(port, host);
     for (const socket of [near, far]) sockets.add(socket.on("error", () => socket.destroy()));
     near.pipe(far).pipe(near);
@@ -26,41 +27,84 @@ async function cableTo(databaseUrl) {
   await once(relay, "listening");
   return {
     url: `postgres://${user}:${encodeURIComponent(password ?? "")}@127.0.0.1:${relay.address().port}/${database}`,
-    pull() {
-      pulled = true;
+    disconnect() {
+      isDisconnected = true;
       for (const socket of sockets) socket.destroy();
     },
-    plugIn: () => void (pulled = false),
+    reconnect: () => void (isDisconnected = false),
     close: () => relay.close(),
   };
 }
 
-test("while the database is cut off the answer is 503, and afterwards requests and jobs run again with no restart", async () => {
+async function startServerBehindProxy(parts = {}) {
   const database = await scratchDatabase(inject("template"));
-  const cable = await cableTo(database.url);
-  const stage = await createStage({
-    DATABASE_URL: cable.url,
-    PUBLIC_URL: "http://localhost",
-    MEDIA_DIR: server.context.settings.MEDIA_DIR,
-    LOG_LEVEL: "silent",
-  });
+  const proxy = await startDatabaseProxy(database.url);
+  const stage = await createStage(
+    {
+      DATABASE_URL: proxy.url,
+      PUBLIC_URL: "http://localhost",
+      MEDIA_DIR: server.context.settings.MEDIA_DIR,
+      LOG_LEVEL: "silent",
+    },
+    parts,
+  );
   onTestFinished(async () => {
     await stage.app.close();
-    cable.close();
+    proxy.close();
     await database.drop();
   });
+  return { stage, proxy, databaseUrl: database.url };
+}
+
+/** Starts a server whose sign-in mail job blocks until `finishSending` is called. */
+async function startServerWithRunningJob() {
+  let finishSending;
+  const sending = new Promise((resolve) => (finishSending = resolve));
+  const send = vi.fn(() => sending);
+  const started = await startServerBehindProxy({ mailer: { send } });
+  await started.stage.nobody.call(accountRoutes.requestLink, { body: { email: "anna@waidkreis.test" } });
+  await expect.poll(() => send.mock.calls.length).toBe(1);
+  return { ...started, send, finishSending };
+}
+
+test("a job that ends during a database outage runs again after the outage", async () => {
+  const { proxy, send, finishSending } = await startServerWithRunningJob();
+
+  proxy.disconnect();
+  finishSending();
+  await sleep(500);
+  proxy.reconnect();
+
+  await expect.poll(() => send.mock.calls.length).toBe(2);
+});
+
+test("shutdown stores the result of a running job", async () => {
+  const { stage, databaseUrl, finishSending } = await startServerWithRunningJob();
+
+  await Promise.all([stage.app.close(), sleep(500).then(finishSending)]);
+
+  const client = new pg.Client(databaseUrl);
+  await client.connect();
+  const { rows } = await client
+    .query("select id from graphile_worker.jobs where attempts > 0")
+    .finally(() => client.end());
+  expect(rows).toEqual([]);
+});
+
+test("while the database is cut off the answer is 503, and afterwards requests and jobs run again with no restart", async () => {
+  const { stage, proxy } = await startServerBehindProxy();
   const { admin } = await stage.foundGroup();
   const write = () => outcome(admin.attempt(contactRoutes.create, { body: { role: "Tierarzt", name: "Dr. Behn" } }));
 
   const underWay = Array.from({ length: 30 }, write);
   await Promise.race(underWay);
-  cable.pull();
+  proxy.disconnect();
   for (const answer of await Promise.all(underWay)) expect(["200", "503 unavailable"]).toContain(answer);
   expect(await write()).toBe("503 unavailable");
   expect(await outcome(stage.nobody.attempt(operationRoutes.health))).toBe("503 unavailable");
   expect(await outcome(stage.nobody.attempt(operationRoutes.alive))).toBe("200");
 
-  cable.plugIn();
+  proxy.reconnect();
   expect(await Promise.all(Array.from({ length: 30 }, write))).toEqual(Array(30).fill("200"));
   expect((await stage.signIn()).token).toBeTruthy();
 });

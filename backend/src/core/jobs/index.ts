@@ -1,4 +1,4 @@
-import { runWorker, type Worker } from "../../infrastructure/job-queue";
+import { runWorker, type Worker } from "../../infrastructure/job-worker";
 import type { Context } from "../context";
 import { accountJobs } from "./account-jobs";
 import { mediaJobs } from "./media-jobs";
