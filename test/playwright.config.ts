@@ -1,12 +1,22 @@
 import { defineConfig } from "@playwright/test";
+import { availableParallelism } from "node:os";
 import { chromiumOptions } from "./support/chromium";
+
+// Each worker runs a backend with its own pool, and PostgreSQL allows 100 connections by default.
+const MAX_WORKERS = 5;
 
 export default defineConfig({
   testDir: "browser",
   fullyParallel: true,
-  workers: "100%",
+  // The extra worker uses the CPU while others wait for timers.
+  workers: Math.min(availableParallelism() + 1, MAX_WORKERS),
   timeout: 120_000,
   expect: { timeout: 20_000 },
   reporter: "list",
-  use: { launchOptions: chromiumOptions(), actionTimeout: 20_000 },
+  use: {
+    launchOptions: chromiumOptions(),
+    actionTimeout: 20_000,
+    // The test build is not precompressed, so @fastify/compress would gzip the bundle on every page load.
+    extraHTTPHeaders: { "x-no-compression": "1" },
+  },
 });
