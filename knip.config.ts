@@ -5,6 +5,8 @@ import appManifest from "./app/package.json" with { type: "json" };
 const APP_DEPENDENCIES = Object.keys(appManifest.dependencies);
 
 export default {
+  include: ["cycles"],
+  rules: { cycles: "error" },
   ignoreExportsUsedInFile: { interface: true, type: true },
   ignoreIssues: {
     // These modules are imported from a directory listing.

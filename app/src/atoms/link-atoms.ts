@@ -1,6 +1,4 @@
 import { atom } from "jotai";
-import { sessionAtom } from "./session-atoms";
-import { store } from "./store";
 import { storedAtom } from "./stored-atom";
 
 /** The token of an opened sign-in link, until the user taps to spend it. */
@@ -13,12 +11,3 @@ export const signInRequestAtom = storedAtom<{ email: string; expiresAt: number }
 
 /** The path of a deep link that was opened without a session. It becomes the initial route after sign-in. */
 export const deferredPathAtom = storedAtom("deferred-path", "");
-
-export function handleIncomingLink(url: string): void {
-  const path = /\/(news|map|calendar|board|more)([/?][^#]*)?$/.exec(url)?.[0];
-  const token = /sign-in#token=([\w-]+)/.exec(url)?.[1];
-  const code = /join#code=([\w-]+)/.exec(url)?.[1];
-  if (token) store.set(signInTokenAtom, token);
-  if (code) store.set(inviteCodeAtom, code);
-  if (path && !store.get(sessionAtom)) store.set(deferredPathAtom, path);
-}

@@ -1,10 +1,10 @@
 import { useEffect } from "react";
-import { handleIncomingLink } from "../../atoms/link-atoms";
 import { restoreSession } from "../../atoms/session-atoms";
 import { storedAtomsLoaded } from "../../atoms/stored-atom";
 import { onIncomingLink } from "../../services/incoming-links";
 import { onChangeElsewhere } from "../../services/other-tabs";
 import { useAsyncValue, type AsyncValue } from "../common/use-async-value";
+import { handleIncomingLink } from "./incoming-link";
 
 async function restoreStoredState(): Promise<true> {
   await storedAtomsLoaded();
