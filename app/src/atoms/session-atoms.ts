@@ -23,7 +23,7 @@ export const signOutReasonAtom = atom<ErrorCode | null>(null);
 export const closedRequestGroupNameAtom = atom<string | null>(null);
 
 /** Rejects if the keychain cannot be read, which is no sign-out. */
-export async function restoreSession(): Promise<void> {
+export async function loadStoredSession(): Promise<void> {
   const [token, user] = await Promise.all([readToken(), readStored<User>(USER_KEY)]);
   if (token === (store.get(sessionAtom)?.token ?? null)) return;
   store.set(sessionAtom, null);

@@ -3,7 +3,7 @@ import type { FacilityType } from "@waidkreis/contracts/schemas/facilities";
 import type { IconName } from "./icons";
 import type { ColorName } from "./theme";
 
-export const FACILITY_ICONS: Record<FacilityType, IconName> = {
+export const ICON_BY_FACILITY_TYPE: Record<FacilityType, IconName> = {
   hide: "tower-fire",
   bait: "corn",
   trap: "fence",

@@ -4,7 +4,7 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { AppText } from "../components/common/app-text";
-import { CountBadge } from "../components/common/count-badge";
+import { NumberBadge } from "../components/common/number-badge";
 import { Icon } from "../components/common/icon";
 import { Touchable } from "../components/common/touchable";
 import { SPACE } from "../constants/theme";
@@ -65,7 +65,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
               {label}
             </AppText>
             <View style={!desk && styles.count}>
-              <CountBadge count={count} />
+              <NumberBadge count={count} />
             </View>
           </Touchable>
         );

@@ -4,7 +4,7 @@ import type { IconName } from "../../constants/icons";
 import type { ColorName } from "../../constants/theme";
 import { useColors } from "../../hooks/common/use-colors";
 import type { PressAction } from "../../hooks/common/use-press";
-import { CountBadge } from "./count-badge";
+import { NumberBadge } from "./number-badge";
 import { Icon } from "./icon";
 import { Touchable } from "./touchable";
 
@@ -31,7 +31,7 @@ export function IconButton({ icon, label, color = "ink", fill, count, style, ...
         <>
           {busy ? <ActivityIndicator aria-hidden color={colors[color]} /> : <Icon name={icon} color={color} />}
           <View style={styles.count}>
-            <CountBadge count={count} />
+            <NumberBadge count={count} />
           </View>
         </>
       )}

@@ -4,7 +4,7 @@ import type { IconName } from "../../constants/icons";
 import type { PressAction } from "../../hooks/common/use-press";
 import { AppText } from "./app-text";
 import { Card } from "./card";
-import { CountBadge } from "./count-badge";
+import { NumberBadge } from "./number-badge";
 import { Icon } from "./icon";
 import { Column } from "./layout";
 
@@ -31,7 +31,7 @@ export function ListCard({ title, subtitle, icon, leading, trailing, count, onPr
         {subtitle ? <AppText variant="small">{subtitle}</AppText> : null}
         {children}
       </Column>
-      <CountBadge count={count} />
+      <NumberBadge count={count} />
       {trailing ?? (onPress && <Icon name="chevron-right" color="muted" />)}
     </Card>
   );

@@ -5,7 +5,7 @@ import type { Facility } from "@waidkreis/contracts/schemas/facilities";
 import type { Territory } from "@waidkreis/contracts/schemas/territories";
 import { useMemo, useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { FACILITY_ICONS } from "../../constants/facilities";
+import { ICON_BY_FACILITY_TYPE } from "../../constants/facilities";
 import { useList } from "../../hooks/data/use-read";
 import { useConcerns } from "../../hooks/facility/use-concerns";
 import { useTerritories } from "../../hooks/map/use-territories";
@@ -73,7 +73,7 @@ export function FacilitiesScreen(): ReactNode {
           <EmptyState icon="magnify" title={t("common.noMatches")} />
         ) : (
           <EmptyState
-            icon={FACILITY_ICONS.hide}
+            icon={ICON_BY_FACILITY_TYPE.hide}
             title={t("facilities.none")}
             text={t(isAdmin ? "facilities.noneForAdmin" : "facilities.noneForMember")}
           />

@@ -1,7 +1,7 @@
 import type { Facility } from "@waidkreis/contracts/schemas/facilities";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { FACILITY_COLORS, FACILITY_ICONS } from "../../constants/facilities";
+import { FACILITY_COLORS, ICON_BY_FACILITY_TYPE } from "../../constants/facilities";
 import { useNavigate } from "../../hooks/routing/use-navigate";
 import { dotted } from "../../utils/format";
 import { ListCard } from "../common/list-card";
@@ -9,7 +9,7 @@ import { MarkerFace } from "../map/bases/marker-face";
 import { FacilityTags, type FacilityState } from "./facility-tags";
 
 export function FacilityDisc({ type, name }: Pick<Facility, "type" | "name">): ReactNode {
-  return <MarkerFace label={name} icon={FACILITY_ICONS[type]} color={FACILITY_COLORS[type]} />;
+  return <MarkerFace label={name} icon={ICON_BY_FACILITY_TYPE[type]} color={FACILITY_COLORS[type]} />;
 }
 
 export function FacilityCard({

@@ -5,7 +5,7 @@ import { facilityFields, facilityType, type Facility } from "@waidkreis/contract
 import type { ReactNode } from "react";
 import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
-import { FACILITY_ICONS } from "../../constants/facilities";
+import { ICON_BY_FACILITY_TYPE } from "../../constants/facilities";
 import { saveRecord } from "../../hooks/data/record-writes";
 import { useRecord } from "../../hooks/data/use-read";
 import { useAppForm } from "../../hooks/form/use-app-form";
@@ -63,12 +63,12 @@ function FacilityForm({ facility, place }: { facility?: Facility; place?: Point 
         options={facilityType.options.map((value) => ({
           value,
           label: t(`facilities.types.${value}`),
-          icon: FACILITY_ICONS[value],
+          icon: ICON_BY_FACILITY_TYPE[value],
         }))}
         onChosen={(chosen) => id ?? form.setValue("reservable", isStand({ type: chosen }))}
       />
       <TextField control={control} name="name" label={t("facilities.form.name")} />
-      <PlaceField control={control} label={t("facilities.place")} icon={FACILITY_ICONS[chosenType]} />
+      <PlaceField control={control} label={t("facilities.place")} icon={ICON_BY_FACILITY_TYPE[chosenType]} />
       <SwitchField
         control={control}
         name="reservable"

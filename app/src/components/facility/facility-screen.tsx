@@ -5,7 +5,7 @@ import { checkDueOn } from "@waidkreis/contracts/rules/stand-condition";
 import type { Facility } from "@waidkreis/contracts/schemas/facilities";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { FACILITY_ICONS } from "../../constants/facilities";
+import { ICON_BY_FACILITY_TYPE } from "../../constants/facilities";
 import { useFormat } from "../../hooks/common/use-format";
 import { useRecord } from "../../hooks/data/use-read";
 import { useTerritories } from "../../hooks/map/use-territories";
@@ -56,7 +56,7 @@ function FacilityDetail({ facility }: { facility: Facility }): ReactNode {
       <FacilityStrip facility={facility} />
       {canReserve(facility) && <FacilityReservations facility={facility} />}
       <Section title={t("facilities.place")}>
-        <PlaceMap place={facility} icon={FACILITY_ICONS[type]} />
+        <PlaceMap place={facility} icon={ICON_BY_FACILITY_TYPE[type]} />
       </Section>
       {isAdmin && dueOn ? <SafetyChecks facility={facility} /> : null}
     </>

@@ -5,7 +5,7 @@ import { markedSeats } from "@waidkreis/contracts/rules/hunt-plan";
 import { isOver } from "@waidkreis/contracts/rules/slots";
 import { useMemo, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { FACILITY_ICONS } from "../../constants/facilities";
+import { ICON_BY_FACILITY_TYPE } from "../../constants/facilities";
 import { useNow } from "../../hooks/common/use-now";
 import { useList, useRecord } from "../../hooks/data/use-read";
 import { usePlan } from "../../hooks/hunts/use-plan";
@@ -60,7 +60,7 @@ export function HuntPlanScreen({ id }: { id: string }): ReactNode {
               all.length > 0 ? (
                 <PlanView title={title} seats={all} />
               ) : (
-                <EmptyState icon={FACILITY_ICONS.hide} title={title} text={t("hunts.none")} />
+                <EmptyState icon={ICON_BY_FACILITY_TYPE.hide} title={title} text={t("hunts.none")} />
               )
             }
           </Loaded>

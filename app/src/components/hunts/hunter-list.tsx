@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { FACILITY_ICONS } from "../../constants/facilities";
+import { ICON_BY_FACILITY_TYPE } from "../../constants/facilities";
 import { useSeatingWords } from "../../hooks/hunts/use-seating-words";
 import { ANOTHER_GUEST, ATTENDANCE, onStand, type Hunter, type Seating } from "../../utils/hunts/seating";
 import { Button } from "../common/button";
@@ -30,7 +30,7 @@ export function HunterList({
         subtitle={stand ? undefined : t("hunts.noStand")}
         onPress={() => onAsk({ hunter })}
       >
-        {stand && <StatusTag tone="good" icon={FACILITY_ICONS[stand.type]} text={stand.name} />}
+        {stand && <StatusTag tone="good" icon={ICON_BY_FACILITY_TYPE[stand.type]} text={stand.name} />}
         {stand && hunter.attendance === "no" && <StatusTag tone="warning" text={t("hunts.seatedButAbsent")} />}
         {rival && <StatusTag tone="danger" text={words.rival(rival)} />}
       </ListCard>

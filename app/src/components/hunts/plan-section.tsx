@@ -2,7 +2,7 @@ import { isOver } from "@waidkreis/contracts/rules/slots";
 import type { GroupEvent } from "@waidkreis/contracts/schemas/events";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { FACILITY_ICONS } from "../../constants/facilities";
+import { ICON_BY_FACILITY_TYPE } from "../../constants/facilities";
 import { useFormat } from "../../hooks/common/use-format";
 import { useNow } from "../../hooks/common/use-now";
 import { usePlan } from "../../hooks/hunts/use-plan";
@@ -32,7 +32,7 @@ export function PlanSection({ event }: { event: GroupEvent }): ReactNode {
     <Section title={t("hunts.plan")}>
       {first ? (
         <ListCard
-          icon={FACILITY_ICONS.hide}
+          icon={ICON_BY_FACILITY_TYPE.hide}
           title={own ? t("hunts.yourStandIs", { stand: own.facilityName }) : t("hunts.open")}
           subtitle={dotted(format.span(first), t("hunts.standCount", { count: seats.length }))}
           onPress={() => open("HuntPlan", { id })}

@@ -1,5 +1,5 @@
 import { useState, type ReactNode } from "react";
-import { FACILITY_ICONS } from "../../constants/facilities";
+import { ICON_BY_FACILITY_TYPE } from "../../constants/facilities";
 import { PIN_FRAME_PADDING } from "../../constants/map-theme";
 import { useTerritories } from "../../hooks/map/use-territories";
 import { dotted } from "../../utils/format";
@@ -27,7 +27,7 @@ export function SeatingMap({
       lng,
       label: dotted(name, who),
       caption: who ?? name,
-      icon: hunter ? "account" : FACILITY_ICONS[type],
+      icon: hunter ? "account" : ICON_BY_FACILITY_TYPE[type],
       color: hunter ? "primary" : "outline",
       badge: onStand(rivals, id) && { icon: "exclamation-thick", color: "danger" },
     };

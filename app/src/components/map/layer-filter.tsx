@@ -4,7 +4,7 @@ import { useAtom } from "jotai";
 import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { hiddenLayersAtom, type MapLayer } from "../../atoms/map-atoms";
-import { FACILITY_COLORS, FACILITY_ICONS } from "../../constants/facilities";
+import { FACILITY_COLORS, ICON_BY_FACILITY_TYPE } from "../../constants/facilities";
 import { SIGHTING_MARK, type MapEntry } from "../../hooks/map/use-map-content";
 import type { PinMark } from "../../utils/map/scene";
 import { AppText } from "../common/app-text";
@@ -19,7 +19,11 @@ import { MapButton } from "./map-button";
 
 const LAYERS: (PinMark & { layer: MapLayer })[] = [
   { layer: "taken", icon: "account-clock", color: "danger" },
-  ...facilityType.options.map((layer) => ({ layer, icon: FACILITY_ICONS[layer], color: FACILITY_COLORS[layer] })),
+  ...facilityType.options.map((layer) => ({
+    layer,
+    icon: ICON_BY_FACILITY_TYPE[layer],
+    color: FACILITY_COLORS[layer],
+  })),
   { layer: "sightings", ...SIGHTING_MARK },
 ];
 

@@ -2,7 +2,7 @@ import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
 import type { IconName } from "../../constants/icons";
 import { AppText } from "../common/app-text";
-import { CountBadge } from "../common/count-badge";
+import { NumberBadge } from "../common/number-badge";
 import { Icon } from "../common/icon";
 import { MapPanel } from "./map-panel";
 
@@ -25,7 +25,7 @@ export function MapButton({ icon, label, text, count, onPress }: Props): ReactNo
           {text}
         </AppText>
       ) : null}
-      <CountBadge count={count} />
+      <NumberBadge count={count} />
     </MapPanel>
   );
 }

@@ -3,7 +3,7 @@ import type { Reservation } from "@waidkreis/contracts/schemas/reservations";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
-import { FACILITY_ICONS } from "../../constants/facilities";
+import { ICON_BY_FACILITY_TYPE } from "../../constants/facilities";
 import { SPACE } from "../../constants/theme";
 import { useColors } from "../../hooks/common/use-colors";
 import { useFormat } from "../../hooks/common/use-format";
@@ -30,7 +30,7 @@ function OwnReservation({ held, now }: { held: Reservation; now: number }): Reac
   return (
     <Card gap="none" padding="none">
       <ListCard
-        icon={FACILITY_ICONS.hide}
+        icon={ICON_BY_FACILITY_TYPE.hide}
         title={held.facilityName}
         onPress={() => (eventId ? open("HuntPlan", { id: eventId }) : open("Facility", { id: held.facilityId }))}
       >
@@ -63,7 +63,7 @@ export function MyReservationsScreen(): ReactNode {
       renderItem={(held) => <OwnReservation held={held} now={now} />}
       empty={
         <EmptyState
-          icon={FACILITY_ICONS.hide}
+          icon={ICON_BY_FACILITY_TYPE.hide}
           title={t("reservations.mine.empty")}
           text={t("reservations.mine.emptyText")}
         />

@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { FACILITY_ICONS } from "../../constants/facilities";
+import { ICON_BY_FACILITY_TYPE } from "../../constants/facilities";
 import { useNavigate } from "../../hooks/routing/use-navigate";
 import { useMay } from "../../hooks/session/use-user";
 import { Button } from "../common/button";
@@ -11,7 +11,11 @@ export function NoStandsState(): ReactNode {
   const { open } = useNavigate();
   const isAdmin = useMay("admin");
   return (
-    <EmptyState icon={FACILITY_ICONS.hide} title={t("reservations.noStands")} text={t("reservations.noStandsText")}>
+    <EmptyState
+      icon={ICON_BY_FACILITY_TYPE.hide}
+      title={t("reservations.noStands")}
+      text={t("reservations.noStandsText")}
+    >
       {isAdmin && <Button look="secondary" label={t("reservations.addStand")} onPress={() => open("FacilityEditor")} />}
     </EmptyState>
   );

@@ -5,7 +5,7 @@ import { legalPage } from "@waidkreis/contracts/schemas/operations";
 import { useAtom } from "jotai";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { languageAtom, themeChoiceAtom, type ThemeChoice } from "../../atoms/preference-atoms";
+import { languageAtom, themeChoiceAtom, type ColorSchemeSetting } from "../../atoms/preference-atoms";
 import { shareServed } from "../../hooks/media/share-file";
 import { useNavigate } from "../../hooks/routing/use-navigate";
 import { signOut } from "../../hooks/session/account-actions";
@@ -20,7 +20,7 @@ import { Section } from "../common/section";
 import { MapSettings } from "../map/map-settings";
 import { NoticeSettings } from "../notices/notice-settings";
 
-const THEMES: ThemeChoice[] = ["system", "light", "dark"];
+const THEMES: ColorSchemeSetting[] = ["system", "light", "dark"];
 
 export function SettingsScreen(): ReactNode {
   const { t } = useTranslation();

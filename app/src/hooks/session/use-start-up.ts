@@ -1,5 +1,5 @@
 import { useEffect } from "react";
-import { restoreSession } from "../../atoms/session-atoms";
+import { loadStoredSession } from "../../atoms/session-atoms";
 import { storedAtomsLoaded } from "../../atoms/stored-atom";
 import { onIncomingLink } from "../../services/incoming-links";
 import { onChangeElsewhere } from "../../services/other-tabs";
@@ -8,7 +8,7 @@ import { handleIncomingLink } from "./incoming-link";
 
 async function restoreStoredState(): Promise<true> {
   await storedAtomsLoaded();
-  await restoreSession();
+  await loadStoredSession();
   return true;
 }
 
@@ -16,7 +16,7 @@ async function restoreStoredState(): Promise<true> {
 export function useStartUp(): AsyncValue<true> {
   useEffect(() => {
     const links = storedAtomsLoaded().then(() => onIncomingLink(handleIncomingLink));
-    const stopFollowingTabs = onChangeElsewhere("session-token", () => void restoreSession());
+    const stopFollowingTabs = onChangeElsewhere("session-token", () => void loadStoredSession());
     return () => {
       stopFollowingTabs();
       void links.then((stop) => stop());

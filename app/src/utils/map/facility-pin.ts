@@ -1,5 +1,5 @@
 import type { Facility } from "@waidkreis/contracts/schemas/facilities";
-import { FACILITY_COLORS, FACILITY_ICONS } from "../../constants/facilities";
+import { FACILITY_COLORS, ICON_BY_FACILITY_TYPE } from "../../constants/facilities";
 import type { MapPin } from "./scene";
 
 export function facilityPin({
@@ -9,5 +9,5 @@ export function facilityPin({
   name,
   type,
 }: Pick<Facility, "id" | "lat" | "lng" | "name" | "type">): MapPin {
-  return { id, lat, lng, label: name, caption: name, icon: FACILITY_ICONS[type], color: FACILITY_COLORS[type] };
+  return { id, lat, lng, label: name, caption: name, icon: ICON_BY_FACILITY_TYPE[type], color: FACILITY_COLORS[type] };
 }

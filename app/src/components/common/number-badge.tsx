@@ -3,7 +3,7 @@ import { StyleSheet, View } from "react-native";
 import { useColors } from "../../hooks/common/use-colors";
 import { AppText } from "./app-text";
 
-export function CountBadge({ count }: { count: number | undefined }): ReactNode {
+export function NumberBadge({ count }: { count: number | undefined }): ReactNode {
   const colors = useColors();
   if (!count) return null;
   return (

@@ -21,7 +21,7 @@ interface Props {
   onDismiss(): void;
 }
 
-export function NoticeBanner({ notice: { kind, targetId, title }, onDismiss }: Props): ReactNode {
+export function AlertBanner({ notice: { kind, targetId, title }, onDismiss }: Props): ReactNode {
   const { t } = useTranslation();
   const navigate = useNavigate();
   const { top } = useSafeAreaInsets();
