@@ -79,8 +79,9 @@ test("a blocked member is signed out, told why, and keeps none of the group's da
   const member = await addMember();
   const page = await visit(member, "/more");
   await expect(shown(page, member.email)).toBeVisible();
+  await page.goto("about:blank");
   await admin.call(memberRoutes.update, { params: { id: member.id }, body: { status: "blocked" } });
-  await page.reload();
+  await page.goto("/more");
   await expect(shown(page, "Dein Konto ist gesperrt")).toBeVisible();
   await expect
     .poll(() => page.evaluate(() => Object.keys(localStorage).filter((key) => /^(cache|session)/.test(key))))

@@ -57,7 +57,9 @@ test("a member replies from the news banner with guests, and the admin sees who 
   const page = await visit(await addMember(), "/news");
   await button(page, /Versammlung/).click();
   await choice(page, "Ja").click();
+  await expect(shown(page, "1 Zusage")).toBeVisible();
   for (const count of ["1 Zusage · 1 Gast", "1 Zusage · 2 Gäste"]) {
+    await expect(button(page, "Ein Gast mehr")).not.toHaveAttribute("aria-busy", "true");
     await button(page, "Ein Gast mehr").click();
     await expect(shown(page, count)).toBeVisible();
   }

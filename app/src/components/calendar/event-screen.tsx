@@ -67,7 +67,7 @@ function EventDetail({ event, refetch }: { event: GroupEvent; refetch(): Promise
           { label: t("events.place"), value: event.place, wide: true },
         ]}
       />
-      <ReplyCard event={event} refetch={refetch} />
+      <ReplyCard event={event} />
       <Button
         look="secondary"
         icon="calendar-plus"

@@ -16,12 +16,12 @@ import { IconButton } from "../common/icon-button";
 import { Row } from "../common/layout";
 import { OutboxStatus } from "../outbox/outbox-status";
 
-export function ReplyCard({ event, refetch }: { event: GroupEvent; refetch(): Promise<unknown> }): ReactNode {
+export function ReplyCard({ event }: { event: GroupEvent }): ReactNode {
   const { t } = useTranslation();
   const { open } = useNavigate();
   const isAdmin = useMay("admin");
   const isOpen = !isOver(event, useNow());
-  const [own, reply] = useReply(event, refetch);
+  const [own, reply] = useReply(event);
   const unsent = useUnsentReply(event);
   const guests = own?.guests ?? 0;
   const { maybe, no } = event.replies;

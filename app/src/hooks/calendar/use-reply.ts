@@ -3,6 +3,7 @@ import type { GroupEvent, Reply } from "@waidkreis/contracts/schemas/events";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { dotted } from "../../utils/format";
+import { useRecord } from "../data/use-read";
 import { sendOrQueue } from "../data/write";
 import { useQueued, type Queued } from "../outbox/use-queued";
 
@@ -19,12 +20,11 @@ export function useOwnReply(event: GroupEvent): Reply | null {
 }
 
 /** A reply shows from the tap until the event is read back, so that a second guest is counted on from the first. */
-export function useReply(
-  event: GroupEvent,
-  refetch: () => Promise<unknown>,
-): [Reply | null, (reply: Reply) => Promise<void>] {
+export function useReply(event: GroupEvent): [Reply | null, (reply: Reply) => Promise<void>] {
   const { t } = useTranslation();
-  const known = useOwnReply(event);
+  // The `event` prop lags one render behind the cache, so the old reply would flash when `tapped` is cleared.
+  const { data: cachedEvent = event, refetch } = useRecord(eventRoutes, event.id);
+  const known = useOwnReply(cachedEvent);
   const [tapped, setTapped] = useState<Reply>();
 
   async function reply(body: Reply): Promise<void> {
