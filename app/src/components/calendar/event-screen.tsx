@@ -34,12 +34,12 @@ export function EventScreen({ id }: { id: string }): ReactNode {
   return (
     <Screen title={t("events.event")}>
       <QueuedItems items={queued.filter((item) => subjectOf(item) === id)} />
-      <Loaded read={read}>{(event) => <EventDetail event={event} refetch={read.refetch} />}</Loaded>
+      <Loaded read={read}>{(event) => <EventDetail event={event} />}</Loaded>
     </Screen>
   );
 }
 
-function EventDetail({ event, refetch }: { event: GroupEvent; refetch(): Promise<unknown> }): ReactNode {
+function EventDetail({ event }: { event: GroupEvent }): ReactNode {
   const { t } = useTranslation();
   const { back } = useNavigate();
   const openRecordForm = useOpenRecordForm();
