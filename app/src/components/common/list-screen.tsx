@@ -7,6 +7,7 @@ import { usePress } from "../../hooks/common/use-press";
 import type { Read } from "../../hooks/data/use-read";
 import { Button } from "./button";
 import { Column } from "./layout";
+import { ListCell } from "./list-cell";
 import { Loaded } from "./loaded";
 import { columnStyle, Screen, type ScreenProps } from "./screen";
 
@@ -36,6 +37,7 @@ export function ListScreen<Item extends { id: string }>({
   return (
     <Screen {...screen} fill>
       <FlashList
+        CellRendererComponent={ListCell}
         data={read.data}
         keyExtractor={({ id }) => id}
         getItemType={typeOf}
