@@ -1,8 +1,10 @@
 import proxy from "@fastify/http-proxy";
+import staticFiles from "@fastify/static";
 import { anyGroupExists } from "@waidkreis/backend/src/infrastructure/repositories/group-repository";
 import { spawn } from "node:child_process";
 import { createRequire } from "node:module";
 import { userInfo } from "node:os";
+import { dirname } from "node:path";
 import { setTimeout } from "node:timers/promises";
 import { fileURLToPath } from "node:url";
 import { seedDemo } from "./demo/seed";
@@ -10,6 +12,7 @@ import { databaseUrl, ensureDatabase } from "./server/databases";
 import { serveMailbox } from "./server/mailbox-pages";
 import { createStage } from "./server/stage";
 
+const { resolve } = createRequire(import.meta.url);
 const PORT = process.env.PORT || "3000";
 const METRO_PORT = process.env.METRO_PORT || "8081";
 const address = process.env.PUBLIC_URL || `http://localhost:${PORT}`;
@@ -34,6 +37,8 @@ const stage = await createStage({
 });
 const { app, context, mailbox } = stage;
 serveMailbox(stage);
+// The production build holds a copy of these files.
+await app.register(staticFiles, { prefix: "/assets/pdfjs/", root: dirname(resolve("pdfjs-dist/package.json")) });
 // One origin for app and API, as in production.
 await app.register(proxy, { upstream: metroAddress, websocket: true });
 await app.listen({ port: context.settings.PORT, host: context.settings.HOST });
@@ -41,7 +46,7 @@ await app.listen({ port: context.settings.PORT, host: context.settings.HOST });
 const reach = context.settings.HOST === "127.0.0.1" ? "--localhost" : "--lan";
 const metro = spawn(
   process.execPath,
-  [createRequire(import.meta.url).resolve("expo/bin/cli"), "start", "--dev-client", reach, "--port", METRO_PORT],
+  [resolve("expo/bin/cli"), "start", "--dev-client", reach, "--port", METRO_PORT],
   {
     cwd: fileURLToPath(new URL(".", import.meta.url)),
     env: {

@@ -3,7 +3,7 @@ import { promisify } from "node:util";
 import { brotliCompress, gzip } from "node:zlib";
 
 // Compressed once here, so the server only has to pick the right file.
-const names = (await readdir("dist", { recursive: true })).filter((name) => /\.(js|css|ttf)$/.test(name));
+const names = (await readdir("dist", { recursive: true })).filter((name) => /\.(m?js|css|ttf)$/.test(name));
 await Promise.all(
   names.map(async (name) => {
     const content = await readFile(`dist/${name}`);

@@ -1,24 +1,23 @@
-import type { PDFPageProxy } from "pdfjs-dist";
+import type * as PdfJs from "pdfjs-dist";
 
-/** Where the build puts what pdf.js fetches by address. */
-const PARTS = "/assets/pdf/";
+/** Mirrors the layout of the pdfjs-dist package. */
+const ASSETS_URL = "/assets/pdfjs";
 
-/** Opens a PDF with pdf.js, which is large and so loads on first use. Aborting frees the document. */
-export async function readPdfPages(uri: string, signal: AbortSignal): Promise<PDFPageProxy[]> {
-  const [data, { getDocument, VerbosityLevel }] = await Promise.all([
+/** Opens a PDF with pdf.js, which is large and so loads on first use. Aborting frees the document and its worker. */
+export async function readPdfPages(uri: string, signal: AbortSignal): Promise<PdfJs.PDFPageProxy[]> {
+  const [data, { getDocument, GlobalWorkerOptions, VerbosityLevel }] = await Promise.all([
     fetch(uri).then((response) => response.arrayBuffer()),
-    import("pdfjs-dist/legacy/build/pdf.mjs"),
-    // Imported like this it announces itself to pdf.js, which then needs no address for it.
-    import("pdfjs-dist/legacy/build/pdf.worker.mjs"),
+    import(/* @metro-ignore */ `${ASSETS_URL}/legacy/build/pdf.min.mjs`) as Promise<typeof PdfJs>,
   ]);
   signal.throwIfAborted();
+  GlobalWorkerOptions.workerSrc = `${ASSETS_URL}/legacy/build/pdf.worker.min.mjs`;
   const loading = getDocument({
     data,
     verbosity: VerbosityLevel.ERRORS,
     isEvalSupported: false,
     useWasm: false,
-    wasmUrl: PARTS,
-    standardFontDataUrl: PARTS,
+    wasmUrl: `${ASSETS_URL}/wasm/`,
+    standardFontDataUrl: `${ASSETS_URL}/standard_fonts/`,
   });
   signal.addEventListener("abort", () => void loading.destroy());
   const pdf = await loading.promise;

@@ -1,9 +1,10 @@
 import { cp } from "node:fs/promises";
 import { createRequire } from "node:module";
-import { basename } from "node:path";
 
-// pdf.js fetches these by address: the decoder for scans in JPEG 2000, and the ticks and symbols of forms.
-const PARTS = [
+// Browsers load these by URL: pdf.js, its worker, the JPEG 2000 decoder, and the fonts for symbols in forms.
+const ASSET_PATHS = [
+  "legacy/build/pdf.min.mjs",
+  "legacy/build/pdf.worker.min.mjs",
   "wasm/openjpeg_nowasm_fallback.js",
   "wasm/LICENSE_OPENJPEG",
   "standard_fonts/FoxitDingbats.pfb",
@@ -12,4 +13,4 @@ const PARTS = [
 ];
 
 const { resolve } = createRequire(import.meta.url);
-for (const part of PARTS) await cp(resolve(`pdfjs-dist/${part}`), `dist/assets/pdf/${basename(part)}`);
+for (const path of ASSET_PATHS) await cp(resolve(`pdfjs-dist/${path}`), `dist/assets/pdfjs/${path}`);

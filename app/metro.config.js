@@ -1,0 +1,7 @@
+const { getDefaultConfig } = require("expo/metro-config");
+
+const config = getDefaultConfig(__dirname);
+// Metro's default is a single worker on two cores, which doubles the time of an uncached build.
+config.maxWorkers = Math.max(config.maxWorkers, 2);
+
+module.exports = config;
