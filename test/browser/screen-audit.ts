@@ -60,7 +60,8 @@ export async function auditScreens(page, stops, demo) {
   for (const stop of stops) {
     const path = await pathOf(stop, demo);
     if (needsReload) {
-      await page.goto("about:blank");
+      // A navigation that changes only the fragment would not reload the page.
+      if (path.includes("#")) await page.goto("about:blank");
       await page.goto(path);
       await page.evaluate(axe.source);
       await settled(page);

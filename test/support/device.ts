@@ -2,36 +2,40 @@ import type { Browser, BrowserContext, BrowserContextOptions } from "@playwright
 import { accountRoutes } from "@waidkreis/contracts/routes/account";
 import type { Person } from "@waidkreis/dev/server/people";
 
+type SignedInUser = Pick<Person, "attempt" | "token">;
+
+async function storeSession(context: BrowserContext, origin: string, user: SignedInUser): Promise<void> {
+  const { body, cookies } = await user.attempt(accountRoutes.me);
+  const domain = new URL(origin).hostname;
+  await context.addCookies(
+    cookies.map(({ name, value, path }) => ({ name, value, domain, path: String(path), httpOnly: true })),
+  );
+  // The `storageState` option would start an extra renderer process for each context.
+  await context.addInitScript(
+    ({ appOrigin, entries }) => {
+      if (location.origin !== appOrigin || localStorage.getItem("test-initialized")) return;
+      Object.assign(localStorage, entries, { "test-initialized": "true" });
+    },
+    { appOrigin: origin, entries: { "session-token": user.token, "session-user": body } },
+  );
+}
+
 /** A German phone on which that person has signed in, or with none a new install. */
 export async function deviceOf(
   browser: Browser,
   origin: string,
-  person: Pick<Person, "attempt" | "token"> | undefined,
+  person: SignedInUser | undefined,
   options: BrowserContextOptions = {},
 ): Promise<BrowserContext> {
-  const me = await person?.attempt(accountRoutes.me);
-  const stored = person && me ? { "session-token": person.token, "session-user": me.body } : {};
   const context = await browser.newContext({
     baseURL: origin,
     locale: "de-DE",
     timezoneId: "Europe/Berlin",
     viewport: { width: 390, height: 844 },
     serviceWorkers: "block",
-    storageState: {
-      cookies: [],
-      origins: [{ origin, localStorage: Object.entries(stored).map(([name, value]) => ({ name, value })) }],
-    },
     ...options,
   });
-  await context.addCookies(
-    (me?.cookies ?? []).map(({ name, value, path }) => ({
-      name,
-      value,
-      path: String(path),
-      domain: new URL(origin).hostname,
-      httpOnly: true,
-    })),
-  );
+  if (person) await storeSession(context, origin, person);
   return context;
 }
 
