@@ -1,4 +1,4 @@
-import { TZDate } from "@date-fns/tz";
+import { TZDate, tzOffset } from "@date-fns/tz";
 import { lightFormat } from "date-fns/lightFormat";
 import { LIMITS } from "./limits";
 
@@ -38,10 +38,18 @@ export function clockOf(moment: Moment, timeZone: string): string {
   return lightFormat(zoned(moment, timeZone), "HH:mm");
 }
 
-/** The instant at which a clock in that zone shows `clock` on `day`. */
+/**
+ * The instant at which a clock in that zone shows `clock` on `day`. A repeated time resolves to its first occurrence,
+ * and a skipped one moves forward. The TZDate constructor resolves both differently depending on the host's zone.
+ */
 export function instantAt(day: string, clock: string, timeZone: string): string {
   const [year = NaN, month = NaN, date = NaN, hour = NaN, minute = NaN] = `${day}-${clock}`.split(/[-:]/).map(Number);
-  return iso(new TZDate(year, month - 1, date, hour, minute, timeZone).getTime());
+  const wallTime = Date.UTC(year, month - 1, date, hour, minute);
+  const getOffsetMs = (instant: number): number => tzOffset(timeZone, new Date(instant)) * MINUTE_MS;
+  const estimate = wallTime - getOffsetMs(wallTime - DAY_MS);
+  const corrected = wallTime - getOffsetMs(estimate);
+  const isSkipped = corrected + getOffsetMs(corrected) !== wallTime;
+  return iso(isSkipped ? estimate : corrected);
 }
 
 export function shiftDay(day: string, days: number): string {
