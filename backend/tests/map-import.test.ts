@@ -1,3 +1,4 @@
+import { boardRoutes } from "@waidkreis/contracts/routes/board";
 import { facilityRoutes } from "@waidkreis/contracts/routes/facilities";
 import { importRoutes } from "@waidkreis/contracts/routes/imports";
 import { territoryRoutes } from "@waidkreis/contracts/routes/territories";
@@ -227,4 +228,13 @@ describe("saving", () => {
     expect(JSON.stringify(selection).length).toBeGreaterThan(LIMITS.jsonBytes);
     expect(await admin.call(importRoutes.saveMap, selection)).toEqual({ added: LIMITS.importRows, skipped: 0 });
   });
+});
+
+test("a post cannot take the id of an imported facility, which owns its photos", async () => {
+  const { admin } = await server.foundGroup();
+  const facilities = [{ type: "hide", name: "Moorkanzel", lat: 52.9, lng: 10.3 }];
+  await admin.call(importRoutes.saveMap, { body: { territories: [], facilities } });
+  const [{ id }] = (await admin.call(facilityRoutes.list)).items;
+  const body = { id, kind: "sale", title: "Fernglas" };
+  expect(await outcome(admin.attempt(boardRoutes.create, { body }))).toBe("409 idTaken");
 });

@@ -10,6 +10,7 @@ import type {
   MemberPreview,
 } from "@waidkreis/contracts/schemas/imports";
 import { lock, type Executor } from "../../infrastructure/database";
+import { claimImportedIds } from "../../infrastructure/repositories/claim-repository";
 import { contactRecords, insertContacts } from "../../infrastructure/repositories/contact-repository";
 import { facilityRecords, insertFacilities } from "../../infrastructure/repositories/facility-repository";
 import { listReachedAddresses } from "../../infrastructure/repositories/moving-in-repository";
@@ -102,12 +103,13 @@ function save(
   { db }: Context,
   groupId: string,
   offered: number,
-  store: (tx: Executor) => Promise<number>,
+  insertRecords: (tx: Executor) => Promise<{ id: string }[]>,
 ): Promise<ImportResult> {
   return db.transaction(async (tx) => {
     await lock(tx, `import ${groupId}`);
-    const added = await store(tx);
-    return { added, skipped: offered - added };
+    const addedIds = (await insertRecords(tx)).map(({ id }) => id);
+    await claimImportedIds(tx, addedIds);
+    return { added: addedIds.length, skipped: offered - addedIds.length };
   });
 }
 
@@ -115,10 +117,11 @@ export function saveMap(context: Context, { groupId }: Actor, selection: MapSele
   return save(context, groupId, selection.territories.length + selection.facilities.length, async (tx) => {
     const stock = await mapStock(tx, groupId);
     const territories = missingFrom(stock.territories, selection.territories);
-    const facilities = missingFrom(stock.facilities, selection.facilities).map((place) => newFacility.parse(place));
+    const facilities = missingFrom(stock.facilities, selection.facilities);
+    const facilityFields = facilities.map((place) => newFacility.parse(place));
     await insertTerritories(tx, groupId, territories, context.now());
-    await insertFacilities(tx, groupId, facilities, context.now());
-    return territories.length + facilities.length;
+    await insertFacilities(tx, groupId, facilityFields, context.now());
+    return [...territories, ...facilities];
   });
 }
 
@@ -126,6 +129,6 @@ export function saveContacts(context: Context, { groupId }: Actor, items: Contac
   return save(context, groupId, items.length, async (tx) => {
     const contacts = missingFrom(await contactStock(tx, groupId), items);
     await insertContacts(tx, groupId, contacts);
-    return contacts.length;
+    return contacts;
   });
 }

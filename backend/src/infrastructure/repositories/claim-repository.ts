@@ -12,6 +12,13 @@ const insertClaim = prepared((db) =>
     .prepare("claim_id"),
 );
 
+/** An import derives ids from content, so a record that is deleted and imported again finds its claim in place. */
+export async function claimImportedIds(tx: Executor, ids: string[]): Promise<void> {
+  await tx.execute(
+    sql`insert into claimed_ids (id, kind) select unnest(${sql.param(ids)}::uuid[]), 'import' on conflict do nothing`,
+  );
+}
+
 /** Returns the earlier claim, if there is one. A claim still being made elsewhere is waited for. */
 export async function claimId(tx: Executor, claim: Claim): Promise<Claim | undefined> {
   const { rowCount } = await insertClaim(tx).execute(claim);
