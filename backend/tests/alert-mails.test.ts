@@ -4,12 +4,14 @@ import { noticeRoutes } from "@waidkreis/contracts/routes/notices";
 import { uploadDot } from "@waidkreis/dev/media/upload";
 import { once } from "node:events";
 import { createServer } from "node:net";
-import { afterEach, expect, onTestFinished, test, vi } from "vitest";
+import { afterEach, beforeEach, expect, onTestFinished, test, vi } from "vitest";
 import { smtpMailer } from "../src/infrastructure/mail/smtp-mailer";
+import { waitIfNearMidnight } from "./support/midnight";
 import { pushesTo, pushNews } from "./support/pushes";
 import { outcome, testServer } from "./support/test-server";
 
 const server = await testServer({ settings: { LOG_LEVEL: "silent" } });
+beforeEach(waitIfNearMidnight);
 afterEach(() => vi.restoreAllMocks());
 
 const alertMailsTo = ({ email }) => server.mailbox.mails.filter((mail) => mail.to === email && mail.headers);
@@ -98,4 +100,17 @@ test("mails that hang hold up no notice", async () => {
   await expect.poll(() => sending).toHaveBeenCalled();
   const { id } = await pushNews(team.admin);
   await expect.poll(async () => (await members[0].call(noticeRoutes.list)).items[0].targetId).toBe(id);
+});
+
+test("sign-in mails that hang hold up no notice", async () => {
+  const { admin, addMember } = await server.foundGroup();
+  const member = await addMember();
+  await server.jobsDone();
+  const sending = vi.spyOn(server.mailbox, "send").mockReturnValue(new Promise((resolve) => onTestFinished(resolve)));
+  for (let count = 0; count < 4; count++) {
+    await server.nobody.call(accountRoutes.requestLink, { body: { email: member.email } });
+  }
+  await expect.poll(() => sending).toHaveBeenCalledTimes(4);
+  const { id } = await pushNews(admin);
+  await expect.poll(async () => (await member.call(noticeRoutes.list)).items[0].targetId).toBe(id);
 });

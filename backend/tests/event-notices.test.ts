@@ -5,9 +5,9 @@ import { testServer } from "./support/test-server";
 
 const server = await testServer();
 const { admin, addMember } = await server.foundGroup();
-const NEW_START = "2031-07-04T18:00:00.000Z";
+const NEW_START = "2090-07-04T18:00:00.000Z";
 
-async function createEventWithReply(answer, year = 2031) {
+async function createEventWithReply(answer, year = 2090) {
   const body = { title: "Versammlung", start: `${year}-07-04T17:00:00Z`, end: `${year}-07-04T20:00:00Z` };
   const params = { id: (await admin.call(eventRoutes.create, { body })).id };
   const member = await addMember();

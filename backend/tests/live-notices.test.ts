@@ -1,7 +1,8 @@
 import { newsRoutes } from "@waidkreis/contracts/routes/news";
 import { noticeRoutes } from "@waidkreis/contracts/routes/notices";
 import { urlOf } from "@waidkreis/contracts/routes/route";
-import { afterAll, afterEach, expect, test, vi } from "vitest";
+import { afterAll, afterEach, beforeEach, expect, test, vi } from "vitest";
+import { waitIfNearMidnight } from "./support/midnight";
 import { pushesTo, pushNews } from "./support/pushes";
 import { startSecondProcess } from "./support/second-process";
 import { testServer } from "./support/test-server";
@@ -11,6 +12,7 @@ const pool = server.context.db.$client;
 const here = await server.listen();
 const second = await startSecondProcess(server);
 afterAll(() => second.stop());
+beforeEach(waitIfNearMidnight);
 afterEach(() => vi.restoreAllMocks());
 
 async function callAt(origin, { token }, route, input = {}) {
@@ -90,8 +92,8 @@ test("2,000 waiting requests hold no database connection, and one push answers t
     queries.mock.calls.flatMap(([{ name }, values]) => (name === "notices_unread" ? values[0] : [])).length;
   const waiting = Array.from({ length: 2000 }, () => member.call(noticeRoutes.unread, { query: { stamp } }));
   await expect.poll(looks).toBe(2000);
-  // The job workers keep one each to listen on.
-  await expect.poll(() => pool.totalCount - pool.idleCount + pool.waitingCount).toBeLessThanOrEqual(2);
+  // The three job runners keep one each to listen on.
+  await expect.poll(() => pool.totalCount - pool.idleCount + pool.waitingCount).toBeLessThanOrEqual(3);
   const { id } = await pushNews(admin);
   expect(new Set((await Promise.all(waiting)).map(({ items }) => items[0]?.targetId))).toEqual(new Set([id]));
 });

@@ -5,14 +5,16 @@ import { newsRoutes } from "@waidkreis/contracts/routes/news";
 import { noticeRoutes } from "@waidkreis/contracts/routes/notices";
 import { DAY_MS, dayOf, daySpan, iso, millis } from "@waidkreis/contracts/rules/time";
 import { randomUUID } from "node:crypto";
-import { afterEach, describe, expect, test } from "vitest";
+import { afterEach, beforeEach, describe, expect, test } from "vitest";
 import { fanOutPush, sweepNotices } from "../src/core/jobs/notice-jobs";
 import { announce, tell, withdrawNotices } from "../src/core/services/notice-service";
+import { waitIfNearMidnight } from "./support/midnight";
 import { pushesTo, pushNews } from "./support/pushes";
 import { testServer } from "./support/test-server";
 
 const server = await testServer();
 const { db } = server.context;
+beforeEach(waitIfNearMidnight);
 afterEach(() => server.setClock());
 
 const alertsTo = async (person) => (await pushesTo(server, person)).map(({ alert }) => alert);

@@ -11,7 +11,7 @@ export type Worker = Pick<Runner, "stop">;
 interface Task {
   name: string;
   schedule?: string;
-  bulk?: boolean;
+  pool?: string;
   run(payload: unknown): Promise<void>;
 }
 
@@ -79,9 +79,10 @@ async function startSupervisedRunner(db: Database, tasks: Task[], log: FastifyBa
   };
 }
 
-/** Bulk tasks get slots of their own, so that a thousand of them delay nothing else. */
+/** Starts one runner for each `pool`, and one for the tasks without a pool. */
 export async function runWorker(db: Database, tasks: Task[], log: FastifyBaseLogger): Promise<Worker> {
-  const taskGroups = [tasks.filter(({ bulk }) => !bulk), tasks.filter(({ bulk }) => bulk)];
+  const pools = new Set(tasks.map(({ pool }) => pool));
+  const taskGroups = [...pools].map((pool) => tasks.filter((task) => task.pool === pool));
   const workers = await Promise.all(taskGroups.map((taskGroup) => startSupervisedRunner(db, taskGroup, log)));
   return { stop: async () => void (await Promise.all(workers.map((worker) => worker.stop()))) };
 }

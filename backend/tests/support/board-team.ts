@@ -6,7 +6,8 @@ import { readdir } from "node:fs/promises";
 export const SALE = { kind: "sale", title: "Fernglas 8×56" };
 export const VENISON = { kind: "venison", species: "roeDeer", cut: "Rücken", weightKg: 1.8, push: true };
 export const OPPORTUNITY = { kind: "opportunity", title: "Begehungsschein", offerOrRequest: "offer" };
-export const IN_TERRITORY = { lat: 52.91, lng: 10.41 };
+// Beyond the reach of the demo group's adverts, which may be in the same database.
+export const IN_TERRITORY = { lat: 54.91, lng: 10.41 };
 
 export const sighting = (fields = {}) => ({
   kind: "sighting",
@@ -20,9 +21,9 @@ export const sighting = (fields = {}) => ({
 export async function boardTeam(server, author = { displayName: "Wendelin Quast" }) {
   const team = await server.foundGroup();
   const polygon = [
-    { lat: 52.9, lng: 10.4 },
-    { lat: 52.9, lng: 10.44 },
-    { lat: 52.94, lng: 10.4 },
+    { lat: 54.9, lng: 10.4 },
+    { lat: 54.9, lng: 10.44 },
+    { lat: 54.94, lng: 10.4 },
   ];
   await team.admin.call(territoryRoutes.create, { body: { name: "Eichengrund", polygon } });
   const reader = await team.addMember();

@@ -15,6 +15,7 @@ import type { Job } from "./job";
 /** Token and code are made at the moment of sending, so neither ever waits in the queue. */
 export const mailSignInLink: Job<{ linkId: string }> = {
   name: "mail_sign_in_link",
+  pool: "signInMail",
   maxAttempts: 9,
   async run({ db, mailer, settings, now }, { linkId }) {
     const token = newToken();
@@ -34,7 +35,7 @@ export const mailSignInLink: Job<{ linkId: string }> = {
 
 export const mailInvitation: Job<Invitation & { to: string; language: Language }> = {
   name: "mail_invitation",
-  bulk: true,
+  pool: "bulkMail",
   run: ({ mailer, settings }, { to, language, ...invitation }) =>
     mailer.send({ to, ...invitationMail(language, settings.PUBLIC_URL, invitation) }),
 };

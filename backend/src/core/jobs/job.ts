@@ -9,8 +9,8 @@ export interface Job<Payload = never> {
   maxAttempts?: number;
   /** A crontab pattern, for a job that runs by the clock. */
   schedule?: string;
-  /** Comes in large numbers, and may wait. */
-  bulk?: boolean;
+  /** Each pool has its own workers, so a slow SMTP server delays no other job, and bulk mail delays no sign-in. */
+  pool?: "signInMail" | "bulkMail";
 }
 
 /** Queues the job, once for each payload, in the caller's transaction: it runs only if that commits, and cannot undo it. */

@@ -19,7 +19,7 @@ import { enqueue, type Job } from "./job";
 const mailAlert: Job<{ noticeId: string }> = {
   name: "mail_alert",
   maxAttempts: 12,
-  bulk: true,
+  pool: "bulkMail",
   async run({ db, mailer, settings }, { noticeId }) {
     const alert = await findAlertToMail(db, noticeId);
     if (!alert) return;
