@@ -100,6 +100,12 @@ describe("sightings", () => {
     expect(posts.map(({ inTerritory }) => inTerritory)).toEqual([true, false, false]);
   });
 
+  test("moving the point recomputes whether it was in the territory", async () => {
+    const { id } = await write(author, sighting());
+    const moved = await author.call(boardRoutes.update, { params: { id }, body: { lat: 53 } });
+    expect(moved.inTerritory).toBe(false);
+  });
+
   test("the map's 30 days run from the sighting, not from the post", async () => {
     const { author } = await boardTeam(server);
     const daysAgo = (days) => write(author, sighting({ sightedAt: iso(Date.now() - days * DAY_MS) }));

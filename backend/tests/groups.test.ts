@@ -22,6 +22,13 @@ describe("founding", () => {
     expect(await outcome(listed.attempt(groupRoutes.create, { body: founding }))).toBe("200");
   });
 
+  test("a demoted founder cannot read the invite code by repeating the request", async () => {
+    const { group, admin, addMember } = await server.foundGroup();
+    await change(await addMember({}, { status: "active", role: "admin" }), admin, { role: "member" });
+    const response = await admin.attempt(groupRoutes.create, { body: { ...founding, id: group.id } });
+    expect(response.body).not.toContain(group.inviteCode);
+  });
+
   test("a repeat gets the same group, and someone else's id is a conflict", async () => {
     const [founder, other] = [await server.signIn(), await server.signIn()];
     const body = { ...founding, id: randomUUID() };

@@ -196,3 +196,18 @@ test("after any run of reports, corrections, voids and target changes, all lists
     expect.arrayContaining(["create 409", "update 200", "update 409", "book 200", "book 409", "remove 200"]),
   );
 });
+
+test("a report keeps the last name of a territory that was renamed and then deleted", async () => {
+  const party = await huntingParty(server);
+  const { id } = await draw(party, "Track 1");
+  await party.report({ territoryId: id });
+  await party.admin.call(territoryRoutes.update, { params: { id }, body: { name: "Nord" } });
+  await party.admin.call(territoryRoutes.remove, { params: { id } });
+  expect(await party.reports()).toMatchObject([{ territoryName: "Nord" }]);
+});
+
+test("a waiting shot that is corrected to fallen game is booked", async () => {
+  const party = await huntingParty(server, 0);
+  await party.tryOn(harvestRoutes.update, await party.report({ passOn: true }), { category: "fallen" });
+  expect(await party.lines()).toMatchObject([{ shot: 0, fallen: 1 }]);
+});

@@ -2,6 +2,9 @@ import { contactRoutes } from "@waidkreis/contracts/routes/contacts";
 import { eventRoutes } from "@waidkreis/contracts/routes/events";
 import { facilityRoutes } from "@waidkreis/contracts/routes/facilities";
 import { huntRoutes } from "@waidkreis/contracts/routes/hunts";
+import { memberRoutes } from "@waidkreis/contracts/routes/members";
+import { reservationRoutes } from "@waidkreis/contracts/routes/reservations";
+import { sql } from "drizzle-orm";
 import { beforeEach, describe, expect, test } from "vitest";
 import { pdfPages } from "./support/pdf-pages";
 import { at, groupWithStands, heldBy, hours, reserve, standNotices, tryReserving } from "./support/stands";
@@ -157,5 +160,41 @@ describe("the event", () => {
     await admin.call(eventRoutes.remove, { params });
     expect(await standNotices(gisela)).toEqual(["standWithdrawn Eichenkanzel"]);
     expect(await outcome(tryReserving(admin, oak, HUNT))).toBe("200");
+  });
+});
+
+describe("a request that overlaps the move of an event", () => {
+  async function countBlockedSessions() {
+    const query = sql`select from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'`;
+    return (await server.context.db.execute(query)).rowCount;
+  }
+
+  /** Pauses the move after it has read the plan, by locking a stand. Returns the outcomes of both requests. */
+  async function sendDuringMove({ move, oak }, sendRequest) {
+    const outcomes = [];
+    await server.context.db.transaction(async (tx) => {
+      await tx.execute(sql`select from facilities where id = ${oak.id} for update`);
+      outcomes.push(move(hours(17, "08:00", "14:00")));
+      await expect.poll(countBlockedSessions).toBe(1);
+      outcomes.push(outcome(sendRequest()));
+      await expect.poll(countBlockedSessions).toBe(2);
+    });
+    return Promise.all(outcomes);
+  }
+
+  test("to cancel a seat is not undone by the move", async () => {
+    const hunt = await drivenHunt();
+    await hunt.save(hunt.both);
+    const [{ id }] = await heldBy(hunt.gisela);
+    await sendDuringMove(hunt, () => hunt.gisela.attempt(reservationRoutes.cancel, { params: { id } }));
+    expect(await heldBy(hunt.gisela)).toEqual([]);
+  });
+
+  test("to block a seated member causes no deadlock", async () => {
+    const hunt = await drivenHunt();
+    await hunt.gisela.call(eventRoutes.reply, { params: hunt.params, body: { answer: "yes" } });
+    await hunt.save(hunt.both);
+    const input = { params: { id: hunt.gisela.id }, body: { status: "blocked" } };
+    expect(await sendDuringMove(hunt, () => hunt.admin.attempt(memberRoutes.update, input))).toEqual(["200", "200"]);
   });
 });

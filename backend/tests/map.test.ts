@@ -127,6 +127,13 @@ describe("a stand's condition", () => {
     expect(await noticesAbout(admin, stand)).toEqual(["defectReported"]);
   });
 
+  test("deleting a stand withdraws the notices of its defects", async () => {
+    const stand = await place();
+    await report(member, stand);
+    await admin.call(facilityRoutes.remove, { params: { id: stand.id } });
+    expect(await noticesAbout(admin, stand)).toEqual([]);
+  });
+
   test("a defect is cleared by its author or an admin, and by nobody else", async () => {
     const stand = await place();
     const [ofAdmin, one, other] = [

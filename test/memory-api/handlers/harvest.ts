@@ -88,6 +88,7 @@ function reviseReport(
   if (isClosed(previousReport)) throw new HttpError("harvestReportClosed");
   if (!mayCorrect(previousReport, user, now)) throw new HttpError("correctionTooLate");
   const report = normalizeReport(context, { ...previousReport, ...changes });
+  if (report.status === "waiting" && report.category !== "shot") report.status = "booked";
   const quotaError = findQuotaError(database, report, previousReport);
   if (quotaError) throw quotaError;
 

@@ -2,7 +2,7 @@ import { territoryRoutes } from "@waidkreis/contracts/routes/territories";
 import type { Context } from "../../core/context";
 import { wholeList } from "../../core/factories/list-factory";
 import { found } from "../../core/refusal";
-import { changeTerritory, createTerritory } from "../../core/services/territory-service";
+import { changeTerritory, createTerritory, removeTerritory } from "../../core/services/territory-service";
 import { territoryRecords } from "../../infrastructure/repositories/territory-repository";
 import type { Router } from "../router";
 
@@ -14,7 +14,5 @@ export function territoryController({ handle }: Router, context: Context): void 
   );
   handle(territoryRoutes.create, ({ actor, body }) => createTerritory(context, actor, body));
   handle(territoryRoutes.update, ({ actor, params, body }) => changeTerritory(context, actor, params.id, body));
-  handle(territoryRoutes.remove, async ({ actor, params }) => {
-    found(await territoryRecords.remove(db, actor.groupId, params.id));
-  });
+  handle(territoryRoutes.remove, ({ actor, params }) => removeTerritory(context, actor, params.id));
 }

@@ -1,4 +1,5 @@
 import type { Executor } from "../../infrastructure/database";
+import { eventRecords } from "../../infrastructure/repositories/event-repository";
 import { cancelUpcoming, findReservation } from "../../infrastructure/repositories/reservation-repository";
 import type { Actor, Context } from "../context";
 import { found, Refusal } from "../refusal";
@@ -6,9 +7,14 @@ import { tell } from "./notice-service";
 
 const NOTICE_FOR = { deleted: "standDeleted", unreservable: "standUnreservable", closed: "standClosed" } as const;
 
-export async function cancelReservation({ db, now }: Context, actor: Actor, id: string): Promise<void> {
-  if (found(await findReservation(db, actor.groupId, id)).userId !== actor.id) throw new Refusal("notAllowed");
-  await cancelUpcoming(db, "id", id, now());
+export function cancelReservation({ db, now }: Context, actor: Actor, id: string): Promise<void> {
+  return db.transaction(async (tx) => {
+    const { userId, eventId } = found(await findReservation(tx, actor.groupId, id));
+    if (userId !== actor.id) throw new Refusal("notAllowed");
+    // A concurrent plan change would insert the seat again.
+    if (eventId) await eventRecords.lock(tx, actor.groupId, eventId);
+    await cancelUpcoming(tx, "id", id, now());
+  });
 }
 
 /** Tells the holders. The facility must be locked, so that no new reservation slips in behind. */
@@ -23,9 +29,4 @@ export async function cancelReservationsOfFacility(
   for (const { userId, start } of await cancelUpcoming(tx, "facilityId", facility.id, now)) {
     if (userId !== actor.id) await tell(tx, [userId], { ...notice, at: start });
   }
-}
-
-/** The stands of their guests are freed too. */
-export async function cancelReservationsOfUser(tx: Executor, userId: string, now: Date): Promise<void> {
-  await cancelUpcoming(tx, "userId", userId, now);
 }

@@ -5,9 +5,10 @@ import { only, type Executor } from "../../infrastructure/database";
 import { documentRecords } from "../../infrastructure/repositories/document-repository";
 import type { Actor, Context } from "../context";
 import { found } from "../refusal";
-import { attachFiles, releaseFiles } from "./attachment-service";
+import { attachFiles } from "./attachment-service";
 import { createOnce } from "./create-once";
-import { announce, withdrawNotices } from "./notice-service";
+import { announce } from "./notice-service";
+import { removeFilesAndNotices } from "./record-cleanup";
 
 type FileColumns = Pick<GroupDocument, "contentType" | "sizeBytes" | "uploadedAt">;
 
@@ -46,7 +47,6 @@ export function changeDocument(
 export function deleteDocument({ db }: Context, actor: Actor, id: string): Promise<void> {
   return db.transaction(async (tx) => {
     found(await documentRecords.remove(tx, actor.groupId, id));
-    await releaseFiles(tx, [id]);
-    await withdrawNotices(tx, [id]);
+    await removeFilesAndNotices(tx, [id]);
   });
 }

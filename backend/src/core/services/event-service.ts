@@ -11,7 +11,7 @@ import {
 import type { Actor, Context } from "../context";
 import { found, invalid } from "../refusal";
 import { createOnce } from "./create-once";
-import { freePlan, movePlan } from "./hunt-service";
+import { freePlan, lockEventWithPlan, movePlan } from "./hunt-service";
 import { tell } from "./notice-service";
 
 function checkedSpan(time: EventTime, timeZone: string): Span {
@@ -56,7 +56,7 @@ export function createEvent(context: Context, actor: Actor, fields: NewEvent): P
 
 export function changeEvent(context: Context, actor: Actor, id: string, changes: EventChanges): Promise<GroupEvent> {
   return context.db.transaction(async (tx) => {
-    const before = found(await eventRecords.lock(tx, actor.groupId, id));
+    const before = await lockEventWithPlan(tx, actor.groupId, id);
     const retimed = changes.start ?? changes.end ?? changes.allDay;
     const after = found(
       await eventRecords.update(tx, actor.groupId, id, {
@@ -74,7 +74,7 @@ export function changeEvent(context: Context, actor: Actor, id: string, changes:
 
 export function deleteEvent(context: Context, actor: Actor, id: string): Promise<void> {
   return context.db.transaction(async (tx) => {
-    const event = found(await eventRecords.lock(tx, actor.groupId, id));
+    const event = await lockEventWithPlan(tx, actor.groupId, id);
     await freePlan(tx, actor, event, context.now());
     await notifyAttendees(tx, actor, "eventCancelled", event, context.now());
     await eventRecords.remove(tx, actor.groupId, id);

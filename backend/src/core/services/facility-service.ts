@@ -7,6 +7,7 @@ import { found } from "../refusal";
 import { attachFiles, releaseFiles } from "./attachment-service";
 import { cancelReservationsOfFacility } from "./cancellation-service";
 import { createOnce } from "./create-once";
+import { withdrawNotices } from "./notice-service";
 
 export function createFacility(context: Context, actor: Actor, fields: NewFacility): Promise<Facility> {
   return createOnce(context, actor, {
@@ -48,6 +49,7 @@ export function removeFacility(context: Context, actor: Actor, id: string): Prom
     const facility = found(await facilityRecords.lock(tx, actor.groupId, id));
     await cancelReservationsOfFacility(tx, actor, facility, "deleted", context.now());
     await releaseFiles(tx, [id, ...(await deleteDefectsOf(tx, id))]);
+    await withdrawNotices(tx, [id], "defectReported");
     await facilityRecords.remove(tx, actor.groupId, id);
   });
 }

@@ -7,12 +7,13 @@ import {
   insertGroup,
   updateGroup,
 } from "../../infrastructure/repositories/group-repository";
-import { lockUser, updateUser } from "../../infrastructure/repositories/user-repository";
+import { findMember, lockUser, updateUser } from "../../infrastructure/repositories/user-repository";
 import type { Settings } from "../../settings";
 import type { Account, Actor, Context } from "../context";
 import { found, Refusal } from "../refusal";
 import { newCode } from "../secrets";
 import { createOnce } from "./create-once";
+import { isActiveAdmin } from "./member-service";
 import { realignSeasons } from "./tally-service";
 
 function newInviteCode(): string {
@@ -31,7 +32,11 @@ export function foundGroup(
   return createOnce(context, founder, {
     kind: "group",
     id,
-    find: findGroup,
+    async find(tx, groupId) {
+      // The response holds the invite code, which only admins may read.
+      const member = await findMember(tx, groupId, founder.id);
+      return member && isActiveAdmin(member) ? findGroup(tx, groupId) : undefined;
+    },
     async create(tx, groupId) {
       await lock(tx, "founding");
       const user = found(await lockUser(tx, founder.id));

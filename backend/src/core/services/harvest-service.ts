@@ -138,7 +138,11 @@ export function correctReport(
     const facts = settle({ ...report, ...changes }, calendar, context.now());
     const moved = facts.territoryId !== report.territoryId;
     const territoryName = moved ? await nameOfTerritory(tx, actor, facts.territoryId) : report.territoryName;
-    return { ...report, ...facts, territoryName };
+    const corrected = { ...report, ...facts, territoryName };
+    if (report.status !== "waiting" || facts.category === "shot") return corrected;
+    // Only shots need the admins' decision.
+    await withdrawNotices(tx, [id]);
+    return { ...corrected, status: "booked" };
   });
 }
 

@@ -10,6 +10,7 @@ import type { Actor, Context } from "../context";
 import { wholeList } from "../factories/list-factory";
 import { found, invalid } from "../refusal";
 import { book, lockSeats } from "./booking-service";
+import { lockMembership } from "./member-service";
 import { tell, withdrawNotices } from "./notice-service";
 
 type Hunt = Pick<EventRow, "id" | "title" | "start" | "end" | "allDay">;
@@ -78,6 +79,12 @@ function checkHours(hours: Span, [earlier]: Reservation[], now: Date): void {
   if (liesInPast(hours.start, now) && !underWay) throw invalid({ start: "startsInPast" });
 }
 
+/** A plan change locks the event and then its hunters. Blocking or deleting a user does the reverse, so it must wait. */
+export async function lockEventWithPlan(tx: Executor, groupId: string, eventId: string): Promise<EventRow> {
+  await lockMembership(tx, groupId);
+  return found(await eventRecords.lock(tx, groupId, eventId));
+}
+
 export async function readPlan({ db }: Context, actor: Actor, eventId: string): Promise<Plan> {
   return planOf(found(await eventRecords.find(db, actor.groupId, eventId)), await listOfEvent(db, eventId));
 }
@@ -89,7 +96,7 @@ export function savePlan(
   { items, start, end }: NewPlan,
 ): Promise<Plan> {
   return db.transaction(async (tx) => {
-    const event = found(await eventRecords.lock(tx, actor.groupId, eventId));
+    const event = await lockEventWithPlan(tx, actor.groupId, eventId);
     const before = await listOfEvent(tx, eventId);
     const hours = spanOf({ start: start ?? event.start, end: end ?? event.end });
     if (items.length > 0) checkHours(hours, before, now());

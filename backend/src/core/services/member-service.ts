@@ -3,6 +3,7 @@ import type { Member, MemberChanges } from "@waidkreis/contracts/schemas/members
 import { lock, type Executor } from "../../infrastructure/database";
 import { removeRepliesOfUser } from "../../infrastructure/repositories/event-repository";
 import { findGroup } from "../../infrastructure/repositories/group-repository";
+import { cancelUpcoming } from "../../infrastructure/repositories/reservation-repository";
 import {
   activatePending,
   countOtherActive,
@@ -13,7 +14,6 @@ import {
 } from "../../infrastructure/repositories/user-repository";
 import type { Actor, Context } from "../context";
 import { found, Refusal } from "../refusal";
-import { cancelReservationsOfUser } from "./cancellation-service";
 import { tell, withdrawNotices } from "./notice-service";
 
 export function isActiveAdmin({ role, status }: Pick<Member, "role" | "status">): boolean {
@@ -52,7 +52,7 @@ export function changeMember(context: Context, actor: Actor, id: string, changes
     if (after.status === "blocked") await withdrawNotices(tx, [id]);
     if (accessRefusal("member", after)) {
       await removeRepliesOfUser(tx, id);
-      await cancelReservationsOfUser(tx, id, context.now());
+      await cancelUpcoming(tx, "userId", id, context.now());
     }
     return after;
   });

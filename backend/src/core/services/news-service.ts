@@ -5,9 +5,10 @@ import type { Executor } from "../../infrastructure/database";
 import { deleteNewsBy, findNews, newsRecords } from "../../infrastructure/repositories/news-repository";
 import type { Actor, Context } from "../context";
 import { found } from "../refusal";
-import { attachFiles, releaseFiles } from "./attachment-service";
+import { attachFiles } from "./attachment-service";
 import { createOnce } from "./create-once";
-import { announce, withdrawNotices } from "./notice-service";
+import { announce } from "./notice-service";
+import { removeFilesAndNotices } from "./record-cleanup";
 
 async function attach(
   tx: Executor,
@@ -18,11 +19,6 @@ async function attach(
   const names = new Map(files.map(({ key, name }) => [key, name]));
   const facts = await attachFiles(tx, actor, { kind: "news", id }, [...names.keys()], ANY_FILES);
   return facts.map(({ contentType, ...file }) => ({ ...file, name: names.get(file.key) ?? "" }));
-}
-
-async function clearUpAfter(tx: Executor, postIds: string[]): Promise<void> {
-  await releaseFiles(tx, postIds);
-  await withdrawNotices(tx, postIds);
 }
 
 export function publishNews(context: Context, actor: Actor, post: NewNewsPost): Promise<NewsPost> {
@@ -58,10 +54,10 @@ export function changeNews({ db }: Context, actor: Actor, id: string, changes: N
 export function deleteNews({ db }: Context, actor: Actor, id: string): Promise<void> {
   return db.transaction(async (tx) => {
     found(await newsRecords.remove(tx, actor.groupId, id));
-    await clearUpAfter(tx, [id]);
+    await removeFilesAndNotices(tx, [id]);
   });
 }
 
 export async function removeNewsOfUser(tx: Executor, userId: string): Promise<void> {
-  await clearUpAfter(tx, await deleteNewsBy(tx, userId));
+  await removeFilesAndNotices(tx, await deleteNewsBy(tx, userId));
 }

@@ -1,5 +1,5 @@
 import { TOPIC_OF } from "@waidkreis/contracts/rules/notices";
-import type { PersonalKind, PushKind } from "@waidkreis/contracts/schemas/notices";
+import type { NoticeKind, PersonalKind, PushKind } from "@waidkreis/contracts/schemas/notices";
 import type { Executor } from "../../infrastructure/database";
 import {
   deleteMessagesAbout,
@@ -33,8 +33,8 @@ export async function tell(tx: Executor, userIds: string[], notice: Personal): P
   await wake(tx, userIds);
 }
 
-/** Takes back every notice about these records, including a push or mail that has yet to go out. */
-export async function withdrawNotices(tx: Executor, targetIds: string[]): Promise<void> {
-  const groupIds = await deleteMessagesAbout(tx, targetIds);
+/** Deletes the notices about these records, or only those of `kind`, including any unsent push or mail. */
+export async function withdrawNotices(tx: Executor, targetIds: string[], kind?: NoticeKind): Promise<void> {
+  const groupIds = await deleteMessagesAbout(tx, targetIds, kind);
   if (groupIds.length > 0) await wake(tx, groupIds);
 }

@@ -11,9 +11,10 @@ import type { PostRow } from "../../infrastructure/schema/board";
 import type { Actor, Context } from "../context";
 import { toPostResponse, venisonPushTitle } from "../factories/post-factory";
 import { found, invalid, Refusal } from "../refusal";
-import { attachFiles, releaseFiles } from "./attachment-service";
+import { attachFiles } from "./attachment-service";
 import { createOnce } from "./create-once";
-import { announce, withdrawNotices } from "./notice-service";
+import { announce } from "./notice-service";
+import { removeFilesAndNotices } from "./record-cleanup";
 import { enterRegister } from "./register-service";
 
 export async function describePost(db: Executor, actor: Actor, id: string): Promise<Post | undefined> {
@@ -76,6 +77,8 @@ export function changePost(context: Context, actor: Actor, id: string, changes: 
     for (const field of ["kind", "anonymous"] as const) {
       if (after[field] !== before[field]) throw invalid({ [field]: "unchangeable" });
     }
+    const hasMoved = after.lat !== before.lat || after.lng !== before.lng;
+    if (hasMoved && changes.inTerritory === undefined) after.inTerritory = null;
     const fields = await settledFields(tx, actor, after, context.now());
     const row = found(await postRecords.update(tx, actor.groupId, id, fields));
     await attachFilesOf(tx, actor, row);
@@ -88,14 +91,11 @@ export function removePost({ db }: Context, actor: Actor, id: string): Promise<v
     const { authorId } = found(await findPost(tx, actor, id));
     if (authorId !== actor.id && actor.role !== "admin") throw new Refusal("notAuthor");
     await postRecords.remove(tx, actor.groupId, id);
-    await releaseFiles(tx, [id]);
-    await withdrawNotices(tx, [id]);
+    await removeFilesAndNotices(tx, [id]);
   });
 }
 
 /** Call it before the user is deleted. */
 export async function removePostsOfUser(tx: Executor, userId: string): Promise<void> {
-  const ids = await deletePostsBy(tx, userId);
-  await releaseFiles(tx, ids);
-  await withdrawNotices(tx, ids);
+  await removeFilesAndNotices(tx, await deletePostsBy(tx, userId));
 }

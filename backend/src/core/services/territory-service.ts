@@ -1,6 +1,7 @@
 import { shapeProblem } from "@waidkreis/contracts/rules/polygon";
 import type { NewTerritory, Territory, TerritoryChanges } from "@waidkreis/contracts/schemas/territories";
 import { only } from "../../infrastructure/database";
+import { storeTerritoryName } from "../../infrastructure/repositories/harvest-repository";
 import { insertTerritories, measured, territoryRecords } from "../../infrastructure/repositories/territory-repository";
 import type { Actor, Context } from "../context";
 import { found, invalid } from "../refusal";
@@ -12,6 +13,13 @@ export function createTerritory(context: Context, actor: Actor, fields: NewTerri
     id: fields.id,
     find: (tx, id) => territoryRecords.find(tx, actor.groupId, id),
     create: async (tx, id) => only(await insertTerritories(tx, actor.groupId, [{ ...fields, id }], context.now())),
+  });
+}
+
+export function removeTerritory({ db }: Context, { groupId }: Actor, id: string): Promise<void> {
+  return db.transaction(async (tx) => {
+    const { name } = found(await territoryRecords.remove(tx, groupId, id));
+    await storeTerritoryName(tx, groupId, id, name);
   });
 }
 

@@ -3,10 +3,13 @@ import { prepared, type Executor } from "../database";
 import { groups, users, type GroupRow, type UserRow } from "../schema/accounts";
 import { calendarFeeds } from "../schema/events";
 
+const subscriberJoin = and(eq(users.id, calendarFeeds.userId), eq(users.groupId, calendarFeeds.groupId));
+
 const tokenOfUser = prepared((db) =>
   db
     .select({ token: calendarFeeds.token })
     .from(calendarFeeds)
+    .innerJoin(users, subscriberJoin)
     .where(eq(calendarFeeds.userId, sql.placeholder("userId")))
     .prepare("calendar_token_of_user"),
 );
@@ -15,7 +18,7 @@ const subscriberByToken = prepared((db) =>
   db
     .select({ user: users, group: groups })
     .from(calendarFeeds)
-    .innerJoin(users, and(eq(users.id, calendarFeeds.userId), eq(users.groupId, calendarFeeds.groupId)))
+    .innerJoin(users, subscriberJoin)
     .innerJoin(groups, eq(groups.id, calendarFeeds.groupId))
     .where(eq(calendarFeeds.token, sql.placeholder("token")))
     .prepare("calendar_subscriber"),

@@ -1,5 +1,5 @@
 import type { HarvestRevision, HarvestTotals } from "@waidkreis/contracts/schemas/harvest";
-import { and, desc, eq, getTableColumns, sql, type Placeholder } from "drizzle-orm";
+import { and, desc, eq, getTableColumns, ne, sql, type Placeholder } from "drizzle-orm";
 import { only, prepared, type Executor } from "../database";
 import { users } from "../schema/accounts";
 import { harvestReports as reports, harvestRevisions, type HarvestReportRow } from "../schema/harvest";
@@ -87,6 +87,13 @@ const nameOfTerritory = prepared((db) =>
 
 export async function findTerritoryName(db: Executor, groupId: string, id: string): Promise<string | undefined> {
   return (await nameOfTerritory(db).execute({ groupId, id }))[0]?.name;
+}
+
+export async function storeTerritoryName(tx: Executor, groupId: string, id: string, name: string): Promise<void> {
+  await tx
+    .update(reports)
+    .set({ territoryName: name })
+    .where(and(eq(reports.groupId, groupId), eq(reports.territoryId, id), ne(reports.territoryName, name)));
 }
 
 export function countWaitingShots(db: Executor, groupId: string): Promise<number> {

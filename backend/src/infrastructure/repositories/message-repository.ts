@@ -1,4 +1,5 @@
 import { LIMITS } from "@waidkreis/contracts/rules/limits";
+import type { NoticeKind } from "@waidkreis/contracts/schemas/notices";
 import { and, eq, inArray, lt, sql } from "drizzle-orm";
 import { only, type Executor } from "../database";
 import { groups, users } from "../schema/accounts";
@@ -71,10 +72,10 @@ export async function deliverToUsers(tx: Executor, messageId: string, userIds: s
 }
 
 /** Returns the groups in which something was deleted. */
-export async function deleteMessagesAbout(tx: Executor, targetIds: string[]): Promise<string[]> {
+export async function deleteMessagesAbout(tx: Executor, targetIds: string[], kind?: NoticeKind): Promise<string[]> {
   const deleted = await tx
     .delete(messages)
-    .where(inArray(messages.targetId, targetIds))
+    .where(and(inArray(messages.targetId, targetIds), kind && eq(messages.kind, kind)))
     .returning({ groupId: messages.groupId });
   return [...new Set(deleted.map(({ groupId }) => groupId))];
 }

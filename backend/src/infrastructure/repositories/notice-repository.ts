@@ -21,6 +21,7 @@ const page = prepared((db) =>
     .select(noticeColumns)
     .from(notices)
     .innerJoin(messages, itsMessage)
+    .innerJoin(users, itsReader)
     .where(
       and(
         eq(notices.userId, sql.placeholder("userId")),

@@ -15,6 +15,7 @@ const entriesOfGroup = prepared((db) =>
       pendingPosts: db.$count(
         boardPosts,
         and(
+          eq(boardPosts.groupId, registerEntries.groupId),
           eq(boardPosts.authorId, registerEntries.userId),
           eq(boardPosts.kind, "opportunity"),
           eq(boardPosts.status, "pending"),

@@ -100,7 +100,8 @@ export async function ensureUser(db: Executor, email: string, language: Language
     await db
       .insert(users)
       .values({ email, language })
-      .onConflictDoUpdate({ target: users.email, set: { email } })
+      // Setting a unique column would take a row lock that makes notice delivery skip this user.
+      .onConflictDoUpdate({ target: users.email, set: { language: users.language } })
       .returning(),
   );
 }
