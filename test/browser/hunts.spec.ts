@@ -21,10 +21,11 @@ test("a driven hunt runs from invitation to stand plan, and an outsider then get
   await button(leader, /Drückjagd/).click();
 
   const [hers, his] = await Promise.all([visit(gisela, "/calendar", INSTALLED), visit(karl, "/calendar")]);
-  for (const page of [hers, his]) {
-    await button(page, /Drückjagd/).click();
-    await choose(page, "Ja");
-  }
+  for (const page of [hers, his]) await button(page, /Drückjagd/).click();
+  await choose(hers, "Ja");
+  await expect(shown(hers, "1 Zusage")).toBeVisible();
+  await choose(his, "Ja");
+  await expect(shown(his, "2 Zusagen")).toBeVisible();
   await button(his, "Ein Gast mehr").click();
   await expect(shown(his, "2 Zusagen · 1 Gast")).toBeVisible();
   await openTab(hers, "Aktuelles");

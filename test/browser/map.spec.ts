@@ -149,7 +149,10 @@ test("an admin adds a facility by long press, with a photo, and another at their
     geolocation: { latitude: here.lat, longitude: here.lng },
   });
   await expect(page.getByRole("img", { name: "Mein Standort" })).toBeInViewport();
-  await sketch(page).click({ position: { x: 100, y: 200 }, delay: 900 });
+  await sketch(page).hover({ position: { x: 100, y: 200 } });
+  await page.mouse.down();
+  await expect(field(page, "Name")).toBeVisible();
+  await page.mouse.up();
   await field(page, "Name").fill("Neue Leiter");
   await attach(page, { name: "leiter.jpg", mimeType: "image/jpeg", buffer: await drawPicture("hide") });
   await button(page, "Speichern").click();

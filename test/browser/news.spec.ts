@@ -1,3 +1,4 @@
+import { waitIfNearMidnight } from "@waidkreis/backend/tests/support/midnight";
 import { newsRoutes } from "@waidkreis/contracts/routes/news";
 import { readClip } from "@waidkreis/dev/media/clips";
 import { drawPdf } from "@waidkreis/dev/media/pdfs";
@@ -19,6 +20,7 @@ test("an admin writes a post with files, edits, pins and deletes it", async ({ s
     { name: "Plan.pdf", mimeType: "application/pdf", buffer: await drawPdf("Plan") },
   );
   await page.getByRole("switch", { name: /^Als Mitteilung/ }).click();
+  await waitIfNearMidnight();
   await button(page, "Veröffentlichen").click();
 
   await button(page, /^Heute Kitzrettung/i).click();

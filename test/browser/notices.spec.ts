@@ -1,3 +1,4 @@
+import { waitIfNearMidnight } from "@waidkreis/backend/tests/support/midnight";
 import { accountRoutes } from "@waidkreis/contracts/routes/account";
 import { newsRoutes } from "@waidkreis/contracts/routes/news";
 import { button, expect, test } from "./fixtures";
@@ -17,6 +18,7 @@ test("a push shows a banner that opens the post, and the day's fourth only raise
   await button(page, "Zurück").click();
   await expect(button(page, "Mitteilungen")).toBeVisible();
 
+  await waitIfNearMidnight();
   await push(admin, "Mahd am Montag");
   await banner(page).click();
   await expect(heading(page, "Mahd am Montag")).toBeVisible();
@@ -38,9 +40,9 @@ test("a push shows a banner that opens the post, and the day's fourth only raise
 
 test("an admin hears of a request to join, also after losing the connection", async ({ server, visit }) => {
   const { admin, addMember } = await server.foundGroup();
-  const page = await visit(admin, "/more");
+  const page = await visit(admin, "about:blank");
   await page.route("**/api/notices/unread*", (route) => route.abort(), { times: 1 });
-  await Promise.all([page.waitForEvent("requestfailed"), page.reload()]);
+  await Promise.all([page.waitForEvent("requestfailed"), page.goto("/more")]);
   await addMember({ displayName: "Lena Cordes" }, { status: "pending" });
   await button(page, "Mitteilungen (1)").click();
   await button(page, /^Bittet um Aufnahme Lena Cordes/).click();
@@ -59,6 +61,7 @@ test("a new member is offered e-mails once, opens a mailed post from cold, and s
   await expect(button(page, "Ja, gern")).toBeHidden();
   await page.goto("about:blank");
 
+  await waitIfNearMidnight();
   const { text } = await server.mailbox.after(member.email, () => push(admin, "Mahd am Montag"));
   const [postLink, stopLink] = text.match(/http\S+/g);
   await page.goto(postLink);

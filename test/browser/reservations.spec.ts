@@ -1,3 +1,4 @@
+import { waitIfNearMidnight } from "@waidkreis/backend/tests/support/midnight";
 import { facilityRoutes } from "@waidkreis/contracts/routes/facilities";
 import { reservationRoutes } from "@waidkreis/contracts/routes/reservations";
 import { slotOf } from "@waidkreis/contracts/rules/slots";
@@ -14,6 +15,7 @@ test("acceptance check 5: with a hide reserved 06:00–09:00, another member's 0
   visit,
 }) => {
   const { gisela, karl, oak } = await groupWithHides(server);
+  await waitIfNearMidnight();
   const day = inDays(2);
   const [first, second] = await Promise.all([gisela, karl].map((person) => visit(person, `/map/facilities/${oak.id}`)));
   for (const page of [first, second]) await button(page, "Reservieren").click();
@@ -66,9 +68,10 @@ test("a new reservation is listed although the connection drops right after the 
   const page = await visit(gisela, "/more/reservations");
   await button(page, "Freien Stand finden").click();
   await button(page, "Eichenkanzel").click();
-  await page.route("**/api/reservations/group*", (route) => route.abort());
+  await page.route("**/api/**", (route) => (route.request().method() === "GET" ? route.abort() : route.fallback()));
   await button(page, "Reservieren").click();
   await expect(field(page, "Beginn")).toBeHidden();
+  await expect(shown(page, /^Offline/)).toBeVisible();
   await button(page, "Zurück").click();
   await expect(button(page, /^Stornieren: Eichenkanzel/)).toBeVisible();
 });
@@ -85,7 +88,9 @@ test("the timeline and the reservation form warn of a stand's defect", async ({ 
 test("the map says that it is incomplete when the reservations fail to load", async ({ server, visit }) => {
   const { gisela } = await groupWithHides(server);
   const page = await visit(gisela, "/api/health");
-  await page.route("**/api/reservations/group*", (route) => route.fulfill({ status: 500 }));
+  await page.route("**/api/reservations/group*", (route) =>
+    route.fulfill({ status: 500, json: { code: "fault", message: "" } }),
+  );
   await page.goto("/map");
   await expect(page.getByRole("alert")).toContainText("Die Karte ist unvollständig");
 });

@@ -1,3 +1,4 @@
+import { groupRoutes } from "@waidkreis/contracts/routes/groups";
 import { harvestRoutes } from "@waidkreis/contracts/routes/harvest";
 import { seasonOf } from "@waidkreis/contracts/rules/season";
 import { button } from "./fixtures";
@@ -8,14 +9,17 @@ const YEARLING = { species: "roeDeer", ageClass: "yearling" };
 export async function groupWithYearlings(server, shot) {
   const team = await server.foundGroup();
   const { admin } = team;
-  const season = seasonOf(Date.now(), team.group);
+  // The hunting year must not end during a test.
+  const isNearApril = [2, 3].includes(new Date().getUTCMonth());
+  const group = await admin.call(groupRoutes.update, { body: { seasonStartMonth: isNearApril ? 10 : 4 } });
+  const season = seasonOf(Date.now(), group);
   const shoot = (count) =>
     admin.call(harvestRoutes.create, { body: { ...YEARLING, category: "shot", count, at: new Date().toISOString() } });
   await admin.call(harvestRoutes.setTarget, { body: { ...YEARLING, season, target: 10 } });
   const report = await shoot(shot);
   const member = await team.addMember();
   const membersReports = async () => (await member.call(harvestRoutes.list, { query: { status: "any" } })).items;
-  return { ...team, member, season, report, shoot, membersReports };
+  return { ...team, group, member, season, report, shoot, membersReports };
 }
 
 export function choose(page, name) {

@@ -1,4 +1,5 @@
 import { fireEvent, screen } from "@testing-library/react-native";
+import { i18n } from "@waidkreis/app/src/i18n";
 import { boardRoutes } from "@waidkreis/contracts/routes/board";
 import { LIMITS } from "@waidkreis/contracts/rules/limits";
 import { Directory, File, Paths } from "expo-file-system";
@@ -128,6 +129,16 @@ describe("documents", () => {
   });
 });
 
+test("the data export is downloaded natively, with the bearer token, and then shared", async () => {
+  const downloadFile = jest.spyOn(File, "downloadFileAsync");
+  await launchScreen(users.member, "Settings");
+  await pressControl("Meine Daten herunterladen");
+  const [token] = device.keychain.values();
+  const headers = { Authorization: `Bearer ${token}` };
+  expect(downloadFile).toHaveBeenCalledWith(`${SERVER_URL}/api/me/export.zip`, expect.any(File), { headers });
+  expect(device.sharedFiles).toMatchObject([{ name: "Waidkreis Gisela Voß.zip", mimeType: "application/zip" }]);
+});
+
 describe("video", () => {
   async function pickReel(duration) {
     const uri = writeMediaFile("IMG_2.mov", { width: 2160, height: 3840, duration });
@@ -156,6 +167,15 @@ describe("video", () => {
     }
     await launchScreen(users.member, "Reels", { id: ids.reel });
     expect(screen.getByRole("heading", { name: "Rotte an der Suhle" })).toBeVisible();
+  });
+
+  test("a hidden reel leaves the player", async () => {
+    await launchScreen(users.member, "Board", { kind: "reel" }, "board");
+    await pressControl(/Rotte an der Suhle/);
+    await pressControl(i18n.t("board.reels.more"));
+    await pressControl("Ausblenden");
+    await pressControl("Nur diesen Beitrag");
+    expect(screen.queryByText("Rotte an der Suhle")).not.toBeOnTheScreen();
   });
 
   test("a reel streams muted, with the bearer token", async () => {

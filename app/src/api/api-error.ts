@@ -1,7 +1,7 @@
 import type { RefusalCode } from "@waidkreis/contracts/routes/refusals";
 import type { ErrorBody } from "@waidkreis/contracts/schemas/common";
 
-export type ErrorCode = RefusalCode | "noConnection" | "deviceFull" | "fileLost";
+export type ErrorCode = RefusalCode | "noConnection" | "deviceFull" | "fileLost" | "downloadFailed";
 export type Failure = Pick<ErrorBody, "fields" | "details"> & { status: number; code: ErrorCode };
 
 /** Stands in for axios's error, which holds the bearer token. Status 0 means that no answer came. */

@@ -34,6 +34,10 @@ export function configureApi(next: ApiSetup): void {
   setup = next;
 }
 
+export function getSessionToken(): string | undefined {
+  return setup.token();
+}
+
 /** Address and headers for a loader that fetches by itself, such as a picture or a download. */
 export function requestTarget(
   route: Route,

@@ -5,6 +5,8 @@ import { store } from "./store";
 
 /** Whether the last request got an answer. */
 export const onlineAtom = atom(true);
+/** Incremented, at a limited rate, when the connection returns. */
+export const reconnectCountAtom = atom(0);
 
 /** While offline, asks the server whether that is still so. */
 export async function probeConnection(): Promise<boolean> {

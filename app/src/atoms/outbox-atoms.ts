@@ -1,7 +1,6 @@
 import { atom } from "jotai";
-import { request } from "../api/client";
-import { trackHarvestWrite } from "../api/harvest-cache";
 import { refreshAfter } from "../api/queries";
+import { sendAndCache } from "../api/write-through";
 import { uploadAttachment } from "../services/attachment-upload";
 import { createOutbox, type Outbox } from "../services/outbox/outbox";
 import { routeOf, type OutboxItem } from "../services/outbox/outbox-item";
@@ -29,8 +28,7 @@ function outboxOf({ token, user }: Session): Outbox {
     transport: {
       reachable: async () => isCurrent() && probeConnection(),
       upload: (attachment, options) => uploadAttachment(attachment, { ...options, token }),
-      send: (route, input) =>
-        trackHarvestWrite(route, input, async () => (await request(route, input, { token })).data),
+      send: (route, input) => sendAndCache(route, input, token),
     },
     onItems(items) {
       if (!isCurrent()) return;

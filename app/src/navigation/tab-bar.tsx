@@ -7,12 +7,12 @@ import { AppText } from "../components/common/app-text";
 import { NumberBadge } from "../components/common/number-badge";
 import { Icon } from "../components/common/icon";
 import { Touchable } from "../components/common/touchable";
+import { TAB_ROOTS, TABS } from "../constants/tabs";
 import { SPACE } from "../constants/theme";
 import { useColors } from "../hooks/common/use-colors";
 import { useDesk } from "../hooks/common/use-desk";
 import { useMoreCount } from "../hooks/home/use-more-count";
 import { screens, type ScreenName } from "./screens";
-import { TAB_ROOTS, TABS } from "./tabs";
 
 /** The bar below the screens, or on a desk the rail beside them. */
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {

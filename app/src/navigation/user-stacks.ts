@@ -1,9 +1,9 @@
 import { accessRefusal } from "@waidkreis/contracts/rules/access";
 import type { User } from "@waidkreis/contracts/schemas/account";
 import { AwaitingApprovalScreen } from "../components/auth/awaiting-approval-screen";
+import { TAB_ROOTS, TABS } from "../constants/tabs";
 import type { StackScreens } from "./screen-stack";
 import { screens, type ScreenName } from "./screens";
-import { TAB_ROOTS, TABS } from "./tabs";
 
 export interface TabStack {
   name: string;

@@ -6,7 +6,7 @@ export type FileContent = ArrayBuffer | string | { uri: string };
 
 const getShareDirectory = (): Directory => new Directory(Paths.cache, "shared");
 
-/** Deletes the copy that `handOver` leaves in the cache directory. */
+/** Deletes the copy that sharing leaves in the cache directory. */
 export function deleteSharedFile(): void {
   const directory = getShareDirectory();
   if (directory.exists) directory.delete();
@@ -16,15 +16,23 @@ export function hasShareSheet(): boolean {
   return true;
 }
 
-/** Opens the share sheet. The other app shows the file's name, so the content is put under that name first. */
-export async function handOver(content: FileContent, name: string, mimeType: string): Promise<void> {
+/** The receiving app shows the file's name, so shared content is first stored under that name. */
+export function prepareSharedFile(name: string): File {
   // Android's sheet closes before the other app has read the file, so it is cleared away on the next call.
   deleteSharedFile();
   const directory = getShareDirectory();
   directory.create();
-  const file = new File(directory, name);
+  return new File(directory, name);
+}
+
+export function openShareSheet(file: File, mimeType: string): Promise<void> {
+  return shareAsync(file.uri, { mimeType, dialogTitle: file.name });
+}
+
+export async function handOver(content: FileContent, name: string, mimeType: string): Promise<void> {
+  const file = prepareSharedFile(name);
   if (typeof content === "string") file.write(content);
   else if ("uri" in content) await new File(content.uri).copy(file);
   else file.write(new Uint8Array(content));
-  await shareAsync(file.uri, { mimeType, dialogTitle: name });
+  await openShareSheet(file, mimeType);
 }

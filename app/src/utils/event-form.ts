@@ -1,10 +1,8 @@
 import { endsAfterStart, eventDays, spanOfDays } from "@waidkreis/contracts/rules/event-days";
 import { clockOf, dayOf, instantAt, shiftDay, type Span } from "@waidkreis/contracts/rules/time";
-import { day } from "@waidkreis/contracts/schemas/common";
+import { clock, day } from "@waidkreis/contracts/schemas/common";
 import { newEvent, type GroupEvent, type NewEvent } from "@waidkreis/contracts/schemas/events";
 import * as z from "zod";
-
-const clock = z.iso.time({ precision: -1 });
 
 const fields = newEvent.omit({ id: true, start: true, end: true }).extend({
   firstDay: day,

@@ -2,12 +2,12 @@ import { harvestProblems, withImplied } from "@waidkreis/contracts/rules/harvest
 import type { GameClass } from "@waidkreis/contracts/rules/harvest-totals";
 import { ANY_CLASS, classesOf, type Species } from "@waidkreis/contracts/rules/species";
 import { clockOf, dayOf, instantAt, iso } from "@waidkreis/contracts/rules/time";
-import { day, instant } from "@waidkreis/contracts/schemas/common";
+import { clock, day, instant } from "@waidkreis/contracts/schemas/common";
 import { harvestFacts, type HarvestFacts } from "@waidkreis/contracts/schemas/harvest";
 import * as z from "zod";
 
 /** `origin` is the instant that the form began with. */
-const whenFields = z.object({ origin: instant, day, clock: z.iso.time({ precision: -1 }) });
+const whenFields = z.object({ origin: instant, day, clock });
 const formFields = harvestFacts
   .omit({ at: true })
   .extend({ ...whenFields.shape, ageClass: z.string().min(1, "ageClass") });

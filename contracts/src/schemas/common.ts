@@ -20,6 +20,7 @@ export const bodyText = text(LIMITS.bodyLength);
 export const email = text().toLowerCase().min(1).regex(z.regexes.email, "email");
 export const instant = z.iso.datetime({ offset: true }).regex(PLAUSIBLE_YEAR, "date");
 export const day = z.iso.date().regex(PLAUSIBLE_YEAR, "date");
+export const clock = z.iso.time({ precision: -1 });
 export const latitude = z.number().min(-90).max(90);
 export const longitude = z.number().min(-180).max(180);
 export const point = z.object({ lat: latitude, lng: longitude });

@@ -79,10 +79,14 @@ export async function launchApp({ user, url = null } = {}) {
     await terminateApp();
   }
   device.initialUrl = url;
-  const httpAdapter = createAxiosAdapter(api, {
+  const sendRequest = createAxiosAdapter(api, {
     isOnline: () => device.isOnline,
     readFile: (uri) => new File(uri).bytesSync(),
   });
+  async function httpAdapter(config) {
+    await device.interceptRequest?.(config);
+    return sendRequest(config);
+  }
   alertInBackground();
   const App = createApp({ serverUrl: SERVER_URL, httpAdapter, push });
   render(

@@ -3,6 +3,8 @@ import { EventEmitter } from "node:events";
 function createInitialState() {
   return {
     isOnline: true,
+    /** Receives each request's axios config before it is sent, and may delay or fail it. */
+    interceptRequest: null,
     /** The URL that launched the app. */
     initialUrl: null,
     keychain: new Map(),
@@ -25,7 +27,7 @@ function createInitialState() {
 /** The operating system state behind the mocked native modules. */
 export const device = createInitialState();
 
-/** Emits "url", "connection", "appState" and "notificationResponse". */
+/** Emits "url", "connection", "appState", "gpsFix" and "notificationResponse". */
 export const deviceEvents = new EventEmitter().setMaxListeners(0);
 
 export function resetDevice() {

@@ -32,7 +32,7 @@ jest.mock("@react-native-community/netinfo", () => ({
 }));
 
 jest.mock("expo-location", () => {
-  const { device, assertPermission, getPermission, requestPermission } = mockSystem;
+  const { device, deviceEvents, assertPermission, getPermission, requestPermission } = mockSystem;
   const getLocation = () => ({ coords: { latitude: device.position.lat, longitude: device.position.lng } });
   return {
     Accuracy: { High: 4 },
@@ -41,7 +41,8 @@ jest.mock("expo-location", () => {
     async getCurrentPositionAsync() {
       await assertPermission("location");
       // The native call has no timeout.
-      return device.position ? getLocation() : new Promise(() => {});
+      if (!device.position) await new Promise((resolve) => deviceEvents.once("gpsFix", resolve));
+      return getLocation();
     },
     async watchPositionAsync(_options, listener) {
       await assertPermission("location");

@@ -108,6 +108,11 @@ export function pressNotification(notification) {
   return emitEvent(deviceEvents, "notificationResponse", { notification });
 }
 
+export function emitGpsFix(position) {
+  device.position = position;
+  return emitEvent(deviceEvents, "gpsFix");
+}
+
 export function setOnline(isOnline) {
   device.isOnline = isOnline;
   return emitEvent(deviceEvents, "connection");

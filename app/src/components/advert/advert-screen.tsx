@@ -8,9 +8,8 @@ import { deleteRecord } from "../../hooks/data/record-writes";
 import { useRecord } from "../../hooks/data/use-read";
 import { sendOrQueue } from "../../hooks/data/write";
 import { useOpenRecordForm } from "../../hooks/outbox/use-open-record-form";
-import { useQueued } from "../../hooks/outbox/use-queued";
+import { useQueuedForRecord } from "../../hooks/outbox/use-queued";
 import { useNavigate } from "../../hooks/routing/use-navigate";
-import { subjectOf } from "../../services/outbox/outbox-item";
 import { periodOf, standingOf } from "../../utils/advert-wording";
 import { ActionStrip } from "../common/action-strip";
 import { Button } from "../common/button";
@@ -32,7 +31,7 @@ function take(step: Step, { id, title }: Advert, success: string): Promise<unkno
 export function AdvertScreen({ id }: { id: string }): ReactNode {
   const { t } = useTranslation();
   const read = useRecord(advertRoutes, id);
-  const queued = useQueued(...Object.values(advertRoutes)).filter((item) => subjectOf(item) === id);
+  const queued = useQueuedForRecord(id, ...Object.values(advertRoutes));
   const draft = read.data?.status === "draft" && read.data;
   return (
     <Screen

@@ -7,10 +7,9 @@ import { useFormat } from "../../hooks/common/use-format";
 import { deleteRecord } from "../../hooks/data/record-writes";
 import { useRecord } from "../../hooks/data/use-read";
 import { useOpenRecordForm } from "../../hooks/outbox/use-open-record-form";
-import { useQueued } from "../../hooks/outbox/use-queued";
+import { useQueuedForRecord } from "../../hooks/outbox/use-queued";
 import { useNavigate } from "../../hooks/routing/use-navigate";
 import { useMay } from "../../hooks/session/use-user";
-import { subjectOf } from "../../services/outbox/outbox-item";
 import { kindLook, whenOf } from "../../utils/event-wording";
 import { ActionStrip } from "../common/action-strip";
 import { AppText } from "../common/app-text";
@@ -30,10 +29,10 @@ import { ReplyCard } from "./reply-card";
 export function EventScreen({ id }: { id: string }): ReactNode {
   const { t } = useTranslation();
   const read = useRecord(eventRoutes, id);
-  const queued = useQueued(eventRoutes.update, eventRoutes.remove);
+  const queued = useQueuedForRecord(id, eventRoutes.update, eventRoutes.remove);
   return (
     <Screen title={t("events.event")}>
-      <QueuedItems items={queued.filter((item) => subjectOf(item) === id)} />
+      <QueuedItems items={queued} />
       <Loaded read={read}>{(event) => <EventDetail event={event} />}</Loaded>
     </Screen>
   );

@@ -7,10 +7,9 @@ import { useRecord } from "../../hooks/data/use-read";
 import { fileOf } from "../../hooks/documents/document-file";
 import { useShareAction } from "../../hooks/media/use-share-action";
 import { useOpenRecordForm } from "../../hooks/outbox/use-open-record-form";
-import { useQueued } from "../../hooks/outbox/use-queued";
+import { useQueuedForRecord } from "../../hooks/outbox/use-queued";
 import { useNavigate } from "../../hooks/routing/use-navigate";
 import { useMay } from "../../hooks/session/use-user";
-import { subjectOf } from "../../services/outbox/outbox-item";
 import { ActionStrip } from "../common/action-strip";
 import { Button } from "../common/button";
 import { Loaded } from "../common/loaded";
@@ -25,7 +24,7 @@ function DocumentActions({ document }: { document: GroupDocument }): ReactNode {
   const isAdmin = useMay("admin");
   const share = useShareAction(fileOf(document));
   const { id, title } = document;
-  const queued = useQueued(documentRoutes.update, documentRoutes.remove).filter((item) => subjectOf(item) === id);
+  const queued = useQueuedForRecord(id, documentRoutes.update, documentRoutes.remove);
 
   async function remove(): Promise<void> {
     const question = { title: t("documents.delete.title"), message: t("documents.delete.message", { title }) };

@@ -43,7 +43,7 @@ export function SeatDialogs({ stands, hunters, rivals, seats, question, onAsk, o
   function answer(part: SeatQuestion): void {
     const { facilityId, hunter } = { ...question, ...part };
     if (!facilityId || !hunter?.userId || needsName(hunter)) return onAsk({ facilityId, hunter });
-    onChange(withSeat(seats, { facilityId, userId: hunter.userId, guestName: hunter.guestName }));
+    onChange(withSeat(seats, { facilityId, userId: hunter.userId, guestName: hunter.guestName }, hunter.facilityId));
     close();
   }
 

@@ -1,3 +1,4 @@
+import { useNavigation } from "@react-navigation/native";
 import type { Point } from "@waidkreis/contracts/schemas/common";
 import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
@@ -15,12 +16,16 @@ import { MapButton } from "./map-button";
 export function AdminMenu({ onAddAt }: { onAddAt(point: Point): void }): ReactNode {
   const { t } = useTranslation();
   const { open } = useNavigate();
+  const navigation = useNavigation();
   const [shown, setShown] = useState(false);
   const title = t("map.add.title");
 
   async function addHere(): Promise<void> {
     notify(t("map.position.finding"));
-    onAddAt(await locate());
+    const position = await locate();
+    // A fix can take half a minute, and must not replace a form that was opened meanwhile.
+    if (!navigation.isFocused()) return;
+    onAddAt(position);
     notify(t("map.position.found"));
   }
 

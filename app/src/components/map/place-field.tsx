@@ -1,5 +1,5 @@
 import { point, type Point } from "@waidkreis/contracts/schemas/common";
-import { useState, type ReactNode } from "react";
+import { useRef, useState, type ReactNode } from "react";
 import { useController, type FieldPath, type FieldValues } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { locate } from "../../hooks/map/use-own-position";
@@ -26,6 +26,7 @@ export function PlaceField<Values extends FieldValues, Valid>({
 }: Props<Values, Valid>): ReactNode {
   const { t } = useTranslation();
   const [picking, setPicking] = useState(false);
+  const changeCount = useRef(0);
   const lat = useController({ control, name: "lat" as FieldPath<Values> });
   const lng = useController({ control, name: "lng" as FieldPath<Values> });
   const place = point.safeParse({ lat: lat.field.value, lng: lng.field.value }).data;
@@ -33,9 +34,17 @@ export function PlaceField<Values extends FieldValues, Valid>({
   const look = { icon, radiusMetres };
 
   function set(picked: Point | null): void {
+    changeCount.current += 1;
     lat.field.onChange(picked?.lat ?? null);
     lng.field.onChange(picked?.lng ?? null);
     onPicked?.(picked);
+  }
+
+  /** A slow fix does not overwrite a place that the user has picked meanwhile. */
+  async function setOwnPosition(): Promise<void> {
+    const expectedCount = changeCount.current;
+    const position = await locate();
+    if (changeCount.current === expectedCount) set(position);
   }
 
   return (
@@ -52,13 +61,7 @@ export function PlaceField<Values extends FieldValues, Valid>({
           />
         )}
         <Row wrap>
-          <Button
-            grow
-            look="secondary"
-            icon="crosshairs-gps"
-            label={t("map.position.own")}
-            onPress={() => locate().then(set)}
-          />
+          <Button grow look="secondary" icon="crosshairs-gps" label={t("map.position.own")} onPress={setOwnPosition} />
           <Button
             grow
             look="secondary"

@@ -6,10 +6,9 @@ import { useFormat } from "../../hooks/common/use-format";
 import { useRecord } from "../../hooks/data/use-read";
 import { removeNews, shareNews, togglePin } from "../../hooks/news/news-actions";
 import { useOpenRecordForm } from "../../hooks/outbox/use-open-record-form";
-import { useQueued } from "../../hooks/outbox/use-queued";
+import { useQueuedForRecord } from "../../hooks/outbox/use-queued";
 import { useNavigate } from "../../hooks/routing/use-navigate";
 import { useMay } from "../../hooks/session/use-user";
-import { subjectOf } from "../../services/outbox/outbox-item";
 import { ActionStrip } from "../common/action-strip";
 import { AppText } from "../common/app-text";
 import { Avatar } from "../common/avatar";
@@ -76,7 +75,7 @@ export function NewsPostScreen({ id }: { id: string }): ReactNode {
   const { t } = useTranslation();
   const isAdmin = useMay("admin");
   const read = useRecord(newsRoutes, id);
-  const queued = useQueued(newsRoutes.update, newsRoutes.remove).filter((item) => subjectOf(item) === id);
+  const queued = useQueuedForRecord(id, newsRoutes.update, newsRoutes.remove);
   const { data } = read;
   const share = data && (
     <IconButton icon="share-variant-outline" label={t("common.share")} onPress={() => shareNews(data)} />

@@ -6,7 +6,7 @@ import { useAtom } from "jotai";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { languageAtom, themeChoiceAtom, type ColorSchemeSetting } from "../../atoms/preference-atoms";
-import { shareServed } from "../../hooks/media/share-file";
+import { shareArchive } from "../../hooks/media/share-archive";
 import { useNavigate } from "../../hooks/routing/use-navigate";
 import { signOut } from "../../hooks/session/account-actions";
 import { useMay, useUser } from "../../hooks/session/use-user";
@@ -73,14 +73,14 @@ export function SettingsScreen(): ReactNode {
         <ListCard
           icon="download-outline"
           title={t("account.export.own")}
-          onPress={() => shareServed(accountRoutes.export, {}, `Waidkreis ${user.displayName}.zip`)}
+          onPress={() => shareArchive(accountRoutes.export, `Waidkreis ${user.displayName}.zip`)}
         />
         {isAdmin && (
           <ListCard
             icon="folder-download-outline"
             title={t("account.export.group")}
             subtitle={t("account.export.groupHint")}
-            onPress={() => shareServed(groupRoutes.export, {}, `Waidkreis ${user.group?.name}.zip`)}
+            onPress={() => shareArchive(groupRoutes.export, `Waidkreis ${user.group?.name}.zip`)}
           />
         )}
         <ListCard icon="logout" title={t("account.signOut.action")} subtitle={user.email} onPress={signOut} />

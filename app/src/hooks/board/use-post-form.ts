@@ -8,7 +8,7 @@ import {
   type PostFields,
   type PostKind,
 } from "@waidkreis/contracts/schemas/board";
-import { day } from "@waidkreis/contracts/schemas/common";
+import { clock, day } from "@waidkreis/contracts/schemas/common";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import * as z from "zod";
@@ -23,7 +23,7 @@ import { usePostHeadline } from "./use-post-headline";
 const formFields = postFields.omit({ mediaKeys: true, videoId: true, sightedAt: true }).extend({
   attachments: attachmentList,
   day,
-  clock: z.iso.time({ precision: -1 }),
+  clock,
   anonymous: z.boolean(),
   push: z.boolean(),
 });

@@ -1,7 +1,7 @@
 import { boardRoutes } from "@waidkreis/contracts/routes/board";
 import { moderationRoutes } from "@waidkreis/contracts/routes/moderation";
 import type { Post, PostKind } from "@waidkreis/contracts/schemas/board";
-import { useMemo } from "react";
+import { useMemo, useState } from "react";
 import { subjectOf, type OutboxItem } from "../../services/outbox/outbox-item";
 import { useList, useRecord, type Read } from "../data/use-read";
 import { useQueued } from "../outbox/use-queued";
@@ -42,7 +42,9 @@ export function usePost(id: string | undefined): Read<Post> {
 /** The loaded pages of reels. The reel `startId` is prepended if a deep link names one beyond those pages. */
 export function useReels(startId: string): Read<Post[]> {
   const list = usePosts("reel");
-  const isMissing = list.data?.every(({ id }) => id !== startId);
+  // A reel that leaves the list has been hidden or deleted.
+  const [wasListed] = useState(() => list.data?.some(({ id }) => id === startId));
+  const isMissing = !wasListed && list.data?.every(({ id }) => id !== startId);
   const { data: linkedPost } = usePost(isMissing ? startId : undefined);
   const [linkedReel] = useRemaining(linkedPost?.kind === "reel" ? [linkedPost] : []) ?? [];
   return list.data && linkedReel ? { ...list, data: [linkedReel, ...list.data] } : list;

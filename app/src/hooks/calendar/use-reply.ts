@@ -19,11 +19,11 @@ export function useOwnReply(event: GroupEvent): Reply | null {
   return unsent ? { answer: unsent.answer, guests: unsent.guests ?? 0 } : event.myReply;
 }
 
-/** A reply shows from the tap until the event is read back, so that a second guest is counted on from the first. */
+/** A reply shows from the tap until it is stored or queued, so that a second guest is counted on from the first. */
 export function useReply(event: GroupEvent): [Reply | null, (reply: Reply) => Promise<void>] {
   const { t } = useTranslation();
   // The `event` prop lags one render behind the cache, so the old reply would flash when `tapped` is cleared.
-  const { data: cachedEvent = event, refetch } = useRecord(eventRoutes, event.id);
+  const { data: cachedEvent = event } = useRecord(eventRoutes, event.id);
   const known = useOwnReply(cachedEvent);
   const [tapped, setTapped] = useState<Reply>();
 
@@ -31,7 +31,7 @@ export function useReply(event: GroupEvent): [Reply | null, (reply: Reply) => Pr
     const label = dotted(t(`events.answered.${body.answer}`), event.title);
     setTapped(body);
     try {
-      if (await sendOrQueue(eventRoutes.reply, { params: { id: event.id }, body }, { label })) await refetch();
+      await sendOrQueue(eventRoutes.reply, { params: { id: event.id }, body }, { label });
     } finally {
       setTapped((latest) => (latest === body ? undefined : latest));
     }

@@ -1,6 +1,5 @@
 import type { AnswerOf, Route } from "@waidkreis/contracts/routes/route";
 import type * as z from "zod";
-import { queryClient, readQuery, type Tagged } from "../../api/queries";
 import { confirm } from "../../atoms/feedback-atoms";
 import { i18n } from "../../i18n";
 import { pickChangedFields } from "../../utils/changed-fields";
@@ -31,9 +30,6 @@ export async function saveRecord<Body extends object, Get extends Route>(
   const answer = record
     ? await sendOrQueue(routes.update, { params, body: pickChangedFields(record, body, together) } as never, options)
     : await sendOrQueue(routes.create, { body: { ...body, ...params } } as never, options);
-
-  // If the refetch is slow or fails, the next edit must still start from the saved version.
-  if (answer) queryClient.setQueryData<Tagged>(readQuery(routes.get, { params }).queryKey, { answer });
   return answer as AnswerOf<Get> | undefined;
 }
 

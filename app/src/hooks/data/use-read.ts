@@ -58,7 +58,11 @@ export function useList<R extends Route>(route: R, input?: InputOf<R>, options?:
     ...useOptions(route, options),
     select: itemsOf,
   });
-  const loadMore = (): void => void query.fetchNextPage({ cancelRefetch: !query.isFetchingNextPage });
+  async function loadMore(): Promise<void> {
+    // Cancelling a running refetch would leave the earlier pages stale.
+    if (query.isRefetching) await query.refetch({ cancelRefetch: false });
+    await query.fetchNextPage({ cancelRefetch: false });
+  }
   return { ...readOf(query), loadMore: query.hasNextPage ? loadMore : undefined };
 }
 

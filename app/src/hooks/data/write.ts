@@ -1,7 +1,7 @@
 import { routeName, type AnswerOf, type InputOf, type Route, type RouteInput } from "@waidkreis/contracts/routes/route";
 import { randomUUID } from "expo-crypto";
-import { callApi } from "../../api/client";
 import { refreshAfter } from "../../api/queries";
+import { sendAndCache } from "../../api/write-through";
 import { onlineAtom } from "../../atoms/connection-atoms";
 import { notify } from "../../atoms/feedback-atoms";
 import { attendedAtom, outbox } from "../../atoms/outbox-atoms";
@@ -23,19 +23,19 @@ interface QueueOptions {
 }
 
 /** A form waits this long for the answer. After that the outbox carries on alone. */
-const PATIENCE_MS = 5_000;
+const RESPONSE_TIMEOUT_MS = 5_000;
 
 /** Sends at once and refreshes what the route outdates. Any failure is thrown. */
 export async function send<R extends Route>(route: R, input?: InputOf<R>, success?: string): Promise<AnswerOf<R>> {
   // A refusal, such as a clash, also shows that the screen was out of date.
-  const answer = await callApi(route, input).finally(() => route.method === "GET" || void refreshAfter(route));
+  const answer = await sendAndCache(route, input as RouteInput).finally(() => void refreshAfter(route));
   if (success) notify(success);
-  return answer;
+  return answer as AnswerOf<R>;
 }
 
 function awaitBriefly(outcome: Promise<Outcome>): Promise<Outcome> {
   return new Promise((resolve, reject) => {
-    const timer = setTimeout(() => resolve({ state: "waiting" }), store.get(onlineAtom) ? PATIENCE_MS : 0);
+    const timer = setTimeout(() => resolve({ state: "waiting" }), store.get(onlineAtom) ? RESPONSE_TIMEOUT_MS : 0);
     outcome.then(resolve, reject).finally(() => clearTimeout(timer));
   });
 }
@@ -67,8 +67,9 @@ export async function sendOrQueue<R extends Route & { queues: true }>(
     if (outcome.state === "waiting") return void notify(i18n.t("outbox.queued"));
     void refreshAfter(route);
     if (outcome.state === "refused") {
-      // An item that came from the outbox stays there until its author discards it.
-      if (!draft?.itemId) await box.discard(id, true);
+      // The outbox keeps an item that came from it, or whose form has been closed meanwhile.
+      const staysInOutbox = draft && (draft.itemId || !draft.isFormMounted());
+      if (!staysInOutbox) await box.discard(id, true);
       throw outcome.error;
     }
     if (success) notify(success);

@@ -1,9 +1,11 @@
 import { zodResolver } from "@hookform/resolvers/zod";
+import { useNavigation } from "@react-navigation/native";
 import { problemKey } from "@waidkreis/contracts/schemas/problems";
 import { useRef, useState } from "react";
 import { useForm, type DefaultValues, type FieldValues, type Path, type UseFormReturn } from "react-hook-form";
 import type * as z from "zod";
 import { ApiError } from "../../api/api-error";
+import { notifyFailure } from "../../atoms/feedback-atoms";
 import { useDraft, useEditedItem, type Draft } from "./use-draft";
 import { useLeaveGuard } from "./use-leave-guard";
 
@@ -29,17 +31,20 @@ export function useAppForm<Values extends FieldValues, Valid>(
   options: FormOptions<Values, Valid>,
 ): AppForm<Values, Valid> {
   const { schema, defaultValues, onSubmit, asksBeforeLeaving = true } = options;
+  const navigation = useNavigation();
   const edited = useEditedItem();
   const form = useForm<Values, unknown, Valid>({
     resolver: zodResolver(schema, { error: problemKey }),
     defaultValues: { ...defaultValues, ...(edited?.editor?.values as object | undefined) } as DefaultValues<Values>,
   });
-  const draft = useDraft(form.getValues);
+  const draft = useDraft(form.getValues, form.formState.isDirty);
   const whileSaving = useLeaveGuard(asksBeforeLeaving && form.formState.isDirty);
   const [failure, setFailure] = useState<unknown>(() => edited?.refusal && new ApiError(edited.refusal));
   const submitting = useRef(false);
 
-  function show(error: unknown): void {
+  function showError(error: unknown): void {
+    // The user may have left while the request was running.
+    if (!navigation.isFocused()) notifyFailure(error);
     const problems = Object.entries((error instanceof ApiError && error.fields) || {}).filter(
       ([field]) => field in form.getValues(),
     );
@@ -52,7 +57,7 @@ export function useAppForm<Values extends FieldValues, Valid>(
     submitting.current = true;
     setFailure(undefined);
     await form
-      .handleSubmit((values) => whileSaving(() => save(values, draft)).catch(show))()
+      .handleSubmit((values) => whileSaving(() => save(values, draft)).catch(showError))()
       .finally(() => (submitting.current = false));
   }
 

@@ -1,9 +1,10 @@
-import { useRoute } from "@react-navigation/native";
+import { useNavigation, useRoute } from "@react-navigation/native";
 import { randomUUID } from "expo-crypto";
 import { useEffect, useRef, useState } from "react";
 import { outbox, outboxItemsAtom } from "../../atoms/outbox-atoms";
 import { store } from "../../atoms/store";
 import type { OutboxItem } from "../../services/outbox/outbox-item";
+import { useNavigate } from "../routing/use-navigate";
 
 /** Ties a form to the outbox item that it makes, or that it was opened to edit. */
 export interface Draft {
@@ -13,6 +14,7 @@ export interface Draft {
   itemId?: string;
   editor(): OutboxItem["editor"];
   release(): Promise<unknown> | undefined;
+  isFormMounted(): boolean;
 }
 
 /** The outbox item that this screen was opened to edit. */
@@ -22,11 +24,19 @@ export function useEditedItem(): OutboxItem | undefined {
   return item;
 }
 
-export function useDraft(currentValues: () => unknown): Draft {
+export function useDraft(currentValues: () => unknown, isDirty: boolean): Draft {
+  const navigation = useNavigation();
+  const { back } = useNavigate();
   const { name: screen, params } = useRoute();
   const item = useEditedItem();
   const [newId] = useState(() => item?.editor?.newId ?? randomUUID());
   const release = useRef<Draft["release"]>(undefined);
+  const isMounted = useRef(false);
+
+  useEffect(() => {
+    isMounted.current = true;
+    return () => void (isMounted.current = false);
+  }, []);
 
   useEffect(() => {
     if (!item) return;
@@ -35,10 +45,16 @@ export function useDraft(currentValues: () => unknown): Draft {
     return () => void letGo();
   }, [item]);
 
+  // The form keeps its item from being sent, so an unchanged one closes when the user switches tabs.
+  useEffect(() => {
+    if (item && !isDirty) return navigation.getParent()?.addListener("blur", back);
+  }, [item, isDirty, navigation, back]);
+
   return {
     newId,
     itemId: item?.id,
     editor: () => ({ screen, params, newId, values: currentValues() }),
     release: () => release.current?.(),
+    isFormMounted: () => isMounted.current,
   };
 }

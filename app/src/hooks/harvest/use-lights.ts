@@ -8,7 +8,7 @@ import {
   type HarvestLine,
 } from "@waidkreis/contracts/schemas/harvest";
 import { useTranslation } from "react-i18next";
-import { findCachedReport } from "../../api/harvest-cache";
+import { findCachedReport } from "../../api/cache-updates/harvest";
 import type { OutboxItem } from "../../services/outbox/outbox-item";
 import { dotted } from "../../utils/format";
 import { useFormat } from "../common/use-format";

@@ -7,13 +7,14 @@ import { useState } from "react";
 import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { isRefusal } from "../../api/api-error";
-import { confirm, notify } from "../../atoms/feedback-atoms";
+import { confirm } from "../../atoms/feedback-atoms";
 import { instantSoFar, reportFormSchema, valuesOf, type ReportValues } from "../../utils/harvest-form";
 import { sendOrQueue } from "../data/write";
 import { useAppForm, type AppForm } from "../form/use-app-form";
 import type { Draft } from "../form/use-draft";
 import { useNavigate } from "../routing/use-navigate";
 import { useGroup } from "../session/use-user";
+import { notifyReportFiled } from "./pass-on-refused";
 import { useHarvestWords } from "./use-harvest-words";
 import { useLights, type Lights } from "./use-lights";
 
@@ -42,10 +43,7 @@ export function useReportForm(start: HarvestFacts, stored: HarvestReport | undef
       await sendOrQueue(harvestRoutes.update, input, { ...options, success: t("common.saved") });
     } else {
       const filed = await sendOrQueue(harvestRoutes.create, { body: { ...facts, id: draft.newId, passOn } }, options);
-      if (filed)
-        notify(
-          filed.status === "waiting" ? t("harvest.passOn.done") : t("harvest.form.filed", { label: options.label }),
-        );
+      if (filed) notifyReportFiled(filed, options.label);
     }
     back();
   }

@@ -41,6 +41,7 @@ export function useTargetEditing(season: string, line: HarvestLine): TargetEditi
       title: t("harvest.targets.lowerTitle"),
       message: t("harvest.targets.lowerMessage", { game: words.game(line), shot: line.shot, target: heads }),
       confirmLabel: t("harvest.targets.lower"),
+      keepOnNavigation: true,
     });
   }
 

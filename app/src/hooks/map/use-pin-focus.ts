@@ -1,4 +1,4 @@
-import { CommonActions, useNavigation } from "@react-navigation/native";
+import { CommonActions, useNavigation, useRoute } from "@react-navigation/native";
 import type { Point } from "@waidkreis/contracts/schemas/common";
 import { useMemo, useState } from "react";
 import type { MapCanvasProps } from "../../components/map/map-canvas";
@@ -15,9 +15,14 @@ export function usePinFocus(
 ): Pick<MapCanvasProps, "steer"> & { select(id?: string): void } {
   const navigation = useNavigation();
   const [tappedId, setTappedId] = useState<string>();
-  const [shown, setShown] = useState<{ id?: string; wasTapped?: boolean }>({});
+  const [shown, setShown] = useState<{ id?: string; params?: object; wasTapped?: boolean }>({});
+  // Each navigation creates a new params object, even if it names the pin that is already selected.
+  const { params } = useRoute();
   const { id, lat, lng } = pin ?? {};
-  if (id !== shown.id) setShown({ id, wasTapped: id === tappedId });
+  if (id !== shown.id || params !== shown.params) {
+    setShown({ id, params, wasTapped: id === tappedId });
+    setTappedId(undefined);
+  }
 
   const steer = useMemo(() => {
     if (lat === undefined || lng === undefined) return undefined;

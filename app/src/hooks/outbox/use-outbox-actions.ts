@@ -25,15 +25,12 @@ export function useOutboxActions(item: OutboxItem): Record<"retry" | "edit" | "d
       const message = t(item.fateUnknown ? "outbox.discardUnknownFate" : "outbox.discardMessage", {
         label: item.label,
       });
-      if (
-        await confirm({
-          title: t("outbox.discardTitle"),
-          message,
-          confirmLabel: t("common.discard"),
-          destructive: true,
-        })
-      )
-        await outbox().discard(item.id);
+      const title = t("outbox.discardTitle");
+      if (!(await confirm({ title, message, confirmLabel: t("common.discard"), destructive: true }))) return;
+      // The outbox keeps sending while the question is open.
+      const discarded = await outbox().discard(item.id);
+      if (!discarded) notify(t("outbox.arrivedAlready"), { failed: true });
+      else if (discarded.fateUnknown && !item.fateUnknown) notify(t("outbox.mayHaveArrived"), { failed: true });
     },
   };
 }

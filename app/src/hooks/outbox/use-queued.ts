@@ -1,7 +1,7 @@
 import { routeName, type InputOf, type Route } from "@waidkreis/contracts/routes/route";
 import { useAtomValue } from "jotai";
 import { outboxItemsAtom } from "../../atoms/outbox-atoms";
-import type { OutboxItem } from "../../services/outbox/outbox-item";
+import { subjectOf, type OutboxItem } from "../../services/outbox/outbox-item";
 
 export type Queued<R extends Route> = OutboxItem & { input: InputOf<R> };
 
@@ -9,4 +9,8 @@ export type Queued<R extends Route> = OutboxItem & { input: InputOf<R> };
 export function useQueued<Routes extends Route[]>(...routes: Routes): Queued<Routes[number]>[] {
   const names = routes.map(routeName);
   return useAtomValue(outboxItemsAtom).filter((item): item is Queued<Routes[number]> => names.includes(item.route));
+}
+
+export function useQueuedForRecord(recordId: string, ...routes: Route[]): OutboxItem[] {
+  return useQueued(...routes).filter((item) => subjectOf(item) === recordId);
 }

@@ -2,11 +2,11 @@ import { reservationRoutes } from "@waidkreis/contracts/routes/reservations";
 import type { Reservation } from "@waidkreis/contracts/schemas/reservations";
 import { useTranslation } from "react-i18next";
 import { confirm } from "../../atoms/feedback-atoms";
-import { subjectOf, type OutboxItem } from "../../services/outbox/outbox-item";
+import type { OutboxItem } from "../../services/outbox/outbox-item";
 import { dotted } from "../../utils/format";
 import { useFormat } from "../common/use-format";
 import { sendOrQueue } from "../data/write";
-import { useQueued } from "../outbox/use-queued";
+import { useQueuedForRecord } from "../outbox/use-queued";
 
 interface Cancelling {
   /** Names the reservation. */
@@ -21,7 +21,7 @@ export function useCancelling(held: Reservation): Cancelling {
   const label = dotted(held.facilityName, useFormat().span(held));
   return {
     label,
-    queued: useQueued(reservationRoutes.cancel).find((item) => subjectOf(item) === held.id),
+    queued: useQueuedForRecord(held.id, reservationRoutes.cancel)[0],
     async cancel() {
       const sure = await confirm({
         title: t("reservations.cancel.title"),

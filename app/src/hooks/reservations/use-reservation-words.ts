@@ -4,6 +4,7 @@ import type { Reservation } from "@waidkreis/contracts/schemas/reservations";
 import { useMemo } from "react";
 import { useTranslation } from "react-i18next";
 import { isRefusal } from "../../api/api-error";
+import { writeDistance } from "../../utils/map/coordinates";
 import { useFormat } from "../common/use-format";
 
 type Clash = Span & { name: string; stand: string };
@@ -36,9 +37,7 @@ export function useReservationWords(): ReservationWords {
       until: ({ end }) =>
         t(isOn(end, format.today()) ? "reservations.until" : "reservations.untilTomorrow", { time: format.time(end) }),
       distance: ({ metres, direction }) =>
-        t(`reservations.directions.${direction}`, {
-          distance: metres < 1000 ? `${metres}\u00a0m` : `${format.number(metres / 1000)}\u00a0km`,
-        }),
+        t(`reservations.directions.${direction}`, { distance: writeDistance(metres, format) }),
       clash: (clash) => t("reservations.clash", { name: clash.name, stand: clash.stand, when: format.span(clash) }),
       failure(failure) {
         const clash = clashIn(failure);

@@ -1,23 +1,15 @@
 import { reservationRoutes } from "@waidkreis/contracts/routes/reservations";
 import { slotOf, spokenSlotOf, type SpokenSlot } from "@waidkreis/contracts/rules/slots";
 import { liesInPast, type Span } from "@waidkreis/contracts/rules/time";
-import type { Reservation } from "@waidkreis/contracts/schemas/reservations";
 import { randomUUID } from "expo-crypto";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { updateCachedList } from "../../api/cached-list";
 import { slotForm, typedSlot } from "../../utils/reservations/slot-form";
 import { useFormat } from "../common/use-format";
 import { useNow } from "../common/use-now";
 import { send } from "../data/write";
 import { useAppForm, type AppForm } from "../form/use-app-form";
 import { useNavigate } from "../routing/use-navigate";
-
-function addCachedReservation(reservation: Reservation): void {
-  updateCachedList<Reservation>(reservationRoutes.ofGroup, {}, (cached) =>
-    [...cached.filter(({ id }) => id !== reservation.id), reservation].sort((a, b) => a.start.localeCompare(b.start)),
-  );
-}
 
 export function useReserveForm(facilityId: string, suggested: Span): AppForm<SpokenSlot> {
   const { t } = useTranslation();
@@ -38,12 +30,11 @@ export function useReserveForm(facilityId: string, suggested: Span): AppForm<Spo
       const slot = slotOf(values, timeZone);
       const id = ids.get(slot.start + slot.end) ?? randomUUID();
       ids.set(slot.start + slot.end, id);
-      const reservation = await send(
+      await send(
         reservationRoutes.create,
         { body: { id, facilityId, ...slot } },
         t("reservations.reserved", { when: span(slot) }),
       );
-      addCachedReservation(reservation);
       back();
     },
   });

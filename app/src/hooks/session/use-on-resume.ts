@@ -1,16 +1,16 @@
 import { useAtomValue } from "jotai";
 import { useEffect, useEffectEvent } from "react";
 import { AppState } from "react-native";
-import { onlineAtom } from "../../atoms/connection-atoms";
+import { onlineAtom, reconnectCountAtom } from "../../atoms/connection-atoms";
+import { store } from "../../atoms/store";
 
 /** Runs at the start, on reconnect and on return to the foreground, provided there is a connection. */
 export function useOnResume(action: () => unknown): void {
-  const online = useAtomValue(onlineAtom);
-  const run = useEffectEvent(action);
+  const reconnectCount = useAtomValue(reconnectCountAtom);
+  const runIfOnline = useEffectEvent(() => store.get(onlineAtom) && action());
   useEffect(() => {
-    if (!online) return;
-    run();
-    const subscription = AppState.addEventListener("change", (state) => state === "active" && run());
+    runIfOnline();
+    const subscription = AppState.addEventListener("change", (state) => state === "active" && runIfOnline());
     return () => subscription.remove();
-  }, [online]);
+  }, [reconnectCount]);
 }

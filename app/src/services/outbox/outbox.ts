@@ -15,7 +15,8 @@ export interface Outbox {
   flush(everything?: boolean): Promise<void>;
   /** Keeps the item from being sent until the returned function is called. */
   hold(id: string): () => Promise<unknown>;
-  discard(id: string, keepFiles?: boolean): Promise<void>;
+  /** Returns the removed item, or undefined if it has been sent meanwhile. */
+  discard(id: string, keepFiles?: boolean): Promise<OutboxItem | undefined>;
   /** Reads the storage again and reports what it holds. */
   reload(): Promise<OutboxItem[]>;
 }
@@ -159,6 +160,7 @@ export function createOutbox({ storage, transport, onItems, onProgress }: Outbox
       const item = await storage.find(id);
       if (item) await storage.remove(item, keepFiles);
       await reload();
+      return item;
     },
   };
 }

@@ -1,4 +1,3 @@
-import { sameHunter } from "@waidkreis/contracts/rules/hunt-plan";
 import type { MemberReply } from "@waidkreis/contracts/schemas/events";
 import type { Facility } from "@waidkreis/contracts/schemas/facilities";
 import type { Assignment, Reservation } from "@waidkreis/contracts/schemas/reservations";
@@ -59,6 +58,6 @@ export function withoutStand(seats: Assignment[], facilityId: string | undefined
 }
 
 /** The hunter leaves the stand that they had, and whoever had this one loses it. */
-export function withSeat(seats: Assignment[], seat: Assignment): Assignment[] {
-  return [...withoutStand(seats, seat.facilityId).filter((other) => !sameHunter(other, seat)), seat];
+export function withSeat(seats: Assignment[], seat: Assignment, previousFacilityId: string | undefined): Assignment[] {
+  return [...withoutStand(withoutStand(seats, previousFacilityId), seat.facilityId), seat];
 }

@@ -1,5 +1,5 @@
 import { edgesOf } from "@waidkreis/contracts/rules/crossings";
-import type { Shape } from "@waidkreis/contracts/rules/polygon";
+import { shapeProblem, type Shape } from "@waidkreis/contracts/rules/polygon";
 import type { Point } from "@waidkreis/contracts/schemas/common";
 import { getDistanceFromLine } from "geolib";
 
@@ -29,12 +29,14 @@ export function withCornerAtEnd(shape: Shape, point: Point): Shape {
 }
 
 export function withCornerOnNearestEdge(shape: Shape, point: Point): Shape {
-  const [nearest] = [shape.polygon, ...shape.holes]
+  const edgesByDistance = [shape.polygon, ...shape.holes]
     .flatMap((points, ring) =>
       edgesOf(points).map((edge, index) => ({ ring, index, metres: getDistanceFromLine(point, ...edge, 0.01) })),
     )
     .sort((one, other) => one.metres - other.metres);
-  return nearest ? spliced(shape, nearest.ring, nearest.index + 1, 0, point) : withCornerAtEnd(shape, point);
+  // Beyond a corner both of its edges are equally near, and splitting the wrong one makes the boundary cross itself.
+  const candidates = edgesByDistance.slice(0, 2).map(({ ring, index }) => spliced(shape, ring, index + 1, 0, point));
+  return candidates.find((candidate) => !shapeProblem(candidate)) ?? candidates[0] ?? withCornerAtEnd(shape, point);
 }
 
 export function withCornerMoved(shape: Shape, { ring, index }: Corner, point: Point): Shape {

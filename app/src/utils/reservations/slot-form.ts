@@ -1,9 +1,8 @@
 import { lengthProblem, slotOf, type SpokenSlot } from "@waidkreis/contracts/rules/slots";
 import type { Span } from "@waidkreis/contracts/rules/time";
-import { day } from "@waidkreis/contracts/schemas/common";
+import { clock, day } from "@waidkreis/contracts/schemas/common";
 import * as z from "zod";
 
-const clock = z.iso.time({ precision: -1 });
 const slotFields = z.object({ day, from: clock, until: clock });
 
 /** The span that the three fields stand for, once each of them is well formed. */

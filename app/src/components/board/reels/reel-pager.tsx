@@ -29,13 +29,13 @@ export function ReelPager({ reels, startId, loadMore }: Props): ReactNode {
   const focused = useScreenFocused();
   const pages = useRef<ScrollView>(null);
   const [height, setHeight] = useState(0);
-  const [shownId, setShownId] = useState(startId);
+  const [position, setPosition] = useState({ id: startId, index: 0 });
   // Silent at first: the viewer may be sitting in a hide.
   const [muted, setMuted] = useState(true);
-  const index = Math.max(
-    0,
-    reels.findIndex(({ id }) => id === shownId),
-  );
+  const listedIndex = reels.findIndex(({ id }) => id === position.id);
+  // When the current reel is hidden or deleted, its successor takes over.
+  const index = listedIndex >= 0 ? listedIndex : Math.min(position.index, reels.length - 1);
+  if (index !== position.index) setPosition({ ...position, index });
   const shown = reels[index];
   const remaining = reels.length - 1 - index;
 
@@ -43,7 +43,8 @@ export function ReelPager({ reels, startId, loadMore }: Props): ReactNode {
     // In a browser, a screen that lies behind another reports being at the top.
     if (!focused) return;
     const page = Math.round(offset / height);
-    setShownId(reels[page]?.id ?? shownId);
+    const reel = reels[page];
+    if (reel && reel.id !== position.id) setPosition({ id: reel.id, index: page });
     if (page >= reels.length - 3) loadMore?.();
   }
 

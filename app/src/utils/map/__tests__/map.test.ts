@@ -1,3 +1,4 @@
+import { shapeProblem } from "@waidkreis/contracts/rules/polygon";
 import { getDistance } from "geolib";
 import { cornersOf, withCornerOnNearestEdge, withoutCorner } from "../boundary-edits";
 import { indexPins } from "../clusters";
@@ -88,6 +89,12 @@ describe("editing a boundary", () => {
 
   test("a tap beside the closing edge adds a point there", () => {
     expect(withCornerOnNearestEdge(shape, near(-1, 4))).toEqual({ ...shape, polygon: [...shape.polygon, near(-1, 4)] });
+  });
+
+  test("a tap beyond an acute corner adds a point without crossing edges", () => {
+    const wedge = { polygon: [near(0, 0), near(10, -2), near(10, 2)], holes: [] };
+    const taps = [-3, -2, -1, 1, 2, 3].map((offset) => near(-1, offset));
+    expect(taps.filter((tap) => shapeProblem(withCornerOnNearestEdge(wedge, tap)))).toEqual([]);
   });
 
   test("a hole goes with its third-last point", () => {

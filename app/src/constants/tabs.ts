@@ -1,4 +1,4 @@
-import type { IconName } from "../constants/icons";
+import type { IconName } from "./icons";
 
 /** By the name of each tab's first screen. */
 export const TABS = {

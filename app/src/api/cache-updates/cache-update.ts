@@ -1,7 +1,10 @@
 import type { Route, RouteInput } from "@waidkreis/contracts/routes/route";
-import { itemsOf, pagesQuery, queryClient, type Pages } from "./queries";
+import { itemsOf, pagesQuery, queryClient, type Pages } from "../queries";
 
-/** Applies a write's result to a cached unpaged list, in case the connection drops before the next refetch. */
+/** Called before the request is sent. Returns the function that applies the response to the cache. */
+export type CacheUpdate<Response> = (input: RouteInput) => (response: Response) => void;
+
+/** Replaces the items of an unpaged list, if it is cached. */
 export function updateCachedList<Item>(route: Route, input: RouteInput, updateItems: (items: Item[]) => Item[]): void {
   const { queryKey } = pagesQuery(route, input);
   const state = queryClient.getQueryState<Pages>(queryKey);

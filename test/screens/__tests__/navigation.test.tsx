@@ -1,0 +1,30 @@
+import { screen } from "@testing-library/react-native";
+import { harvestRoutes } from "@waidkreis/contracts/routes/harvest";
+import { api, ids, launchApp, launchScreen, SERVER_URL, users } from "../support/app-harness";
+import { enterText, pressControl } from "../support/user-actions";
+
+test("the public URL of a legal page opens for a signed-in member", async () => {
+  await launchApp({ user: users.member, url: `${SERVER_URL}/legal/imprint` });
+  expect(screen.getByText("Verantwortlich: Hubert Brandt")).toBeVisible();
+});
+
+test("a target below the count can be confirmed after leaving the overview", async () => {
+  await launchScreen(users.admin, "HarvestOverview");
+  await enterText(/^Soll für .*Jährling/, "0");
+  await pressControl("Zurück");
+  await pressControl("Soll senken");
+  expect(api.callRoute(users.admin, harvestRoutes.overview).items).toMatchObject([{ target: 0, light: "red" }]);
+});
+
+test("showing the selected facility on the map again resets the camera", async () => {
+  const getScaleLabel = () => screen.getByRole("img", { name: /Maßstab/ }).props["aria-label"];
+  await launchScreen(users.member, "Facility", { id: ids.stand });
+  await pressControl("Auf der Karte");
+  const expectedLabel = getScaleLabel();
+  await pressControl("Verkleinern");
+  expect(getScaleLabel()).not.toBe(expectedLabel);
+
+  await pressControl("Mehr", "tab");
+  await pressControl("Auf der Karte");
+  expect(getScaleLabel()).toBe(expectedLabel);
+});
