@@ -6,8 +6,11 @@ import { chromiumOptions } from "./support/chromium";
 const MAX_WORKERS = 5;
 
 export default defineConfig({
-  testDir: "browser",
-  fullyParallel: true,
+  projects: [
+    // One worker, so that the demo group is seeded once. It has the most work and therefore starts first.
+    { name: "demo", testDir: "browser/demo", workers: 1 },
+    { name: "flows", testDir: "browser", testIgnore: "**/browser/demo/*", fullyParallel: true },
+  ],
   // The extra worker uses the CPU while others wait for timers.
   workers: Math.min(availableParallelism() + 1, MAX_WORKERS),
   timeout: 120_000,

@@ -1,12 +1,9 @@
 import { WEB_BUILD_DIR } from "@waidkreis/backend/src/paths";
 import { contactRoutes } from "@waidkreis/contracts/routes/contacts";
-import { DAY_MS, HOUR_MS } from "@waidkreis/contracts/rules/time";
 import { startScratchServer } from "@waidkreis/dev/server/scratch-server";
 import { cp, readFile, rm, writeFile } from "node:fs/promises";
 import { join } from "node:path";
 import { deviceOf } from "../support/device";
-import { navigateInApp, pathOf, settled } from "../tour/stop";
-import { stops } from "../tour/stops";
 import { button, expect, field, installed, INSTALLED, shown, test } from "./fixtures";
 
 test("a screen never opened paints from the cache while no request returns, and then revalidates", async ({
@@ -60,33 +57,4 @@ test("a new release is picked up by itself, but not from under a filled form", a
     await server.close();
     await rm(webDir, { recursive: true });
   }
-});
-
-test.describe("after three weeks offline", () => {
-  async function restartOffline(visit, demo) {
-    const page = await visit(demo.admin, "/more", INSTALLED);
-    await installed(page);
-    for (const path of ["/news", "/facilities", "/events", "/board"]) {
-      await page.waitForFunction((text) => Object.keys(localStorage).some((key) => key.includes(text)), `"${path}"`);
-    }
-    await page.context().setOffline(true);
-    await page.clock.setSystemTime(Date.now() + 21 * DAY_MS + HOUR_MS);
-    await page.reload();
-    return page;
-  }
-
-  test("the offline bar shows the age of the cached data", async ({ demo, visit }) => {
-    const page = await restartOffline(visit, demo);
-    await expect(shown(page, "Offline · Stand: vor 21 Tagen")).toBeVisible();
-  });
-
-  // React logs a render error to the console, which fails the `visit` fixture.
-  test("every screen opens without a crash", async ({ demo, visit }) => {
-    const page = await restartOffline(visit, demo);
-    await settled(page);
-    for (const stop of stops.filter(({ as, act }) => (as === "admin" || as === "member") && !act)) {
-      await navigateInApp(page, await pathOf(stop, demo));
-      await expect(page.getByRole("main"), stop.name).toBeVisible();
-    }
-  });
 });

@@ -1,21 +1,11 @@
-import { deviceOf, watchConsole } from "../support/device";
-import { visitorOf } from "../tour/stop";
-import { stops } from "../tour/stops";
-import { expect, test } from "./fixtures";
+import { deviceOf, watchConsole } from "../../support/device";
+import { visitorOf } from "../../tour/stop";
+import { stops } from "../../tour/stops";
+import { expect, test } from "../fixtures";
 import { auditScreens } from "./screen-audit";
 
 const NARROW_VIEWPORT = { width: 320, height: 700 };
-const BATCH_SIZE = 20;
-
-/** Splits the stops into batches of one role each, which run in parallel. */
-function createBatches() {
-  const batches = [];
-  for (const role of new Set(stops.map((stop) => stop.as))) {
-    const remaining = stops.filter((stop) => stop.as === role);
-    while (remaining.length > 0) batches.push(remaining.splice(0, BATCH_SIZE));
-  }
-  return batches;
-}
+const AUDIT_TIMEOUT_MS = 600_000;
 
 test("the audit reports a control that breaks each check", async ({ server, visit }) => {
   const page = await visit((await server.foundGroup()).admin, "about:blank", { viewport: NARROW_VIEWPORT });
@@ -30,17 +20,18 @@ test("the audit reports a control that breaks each check", async ({ server, visi
   );
 });
 
-for (const batch of createBatches()) {
-  test.describe(`as ${batch[0].as}, from ${batch[0].name} to ${batch.at(-1).name}`, () => {
-    test.describe.configure({ mode: "default" });
+for (const role of new Set(stops.map((stop) => stop.as))) {
+  test.describe(`as ${role}`, () => {
+    const roleStops = stops.filter((stop) => stop.as === role);
     const consoleErrors = [];
     let findings;
 
     test.beforeAll(async ({ browser, server, demo }) => {
-      const user = await visitorOf(batch[0], demo);
+      test.setTimeout(AUDIT_TIMEOUT_MS);
+      const user = await visitorOf({ as: role }, demo);
       const context = await deviceOf(browser, server.origin, user, { viewport: NARROW_VIEWPORT });
       watchConsole(context, consoleErrors);
-      findings = await auditScreens(await context.newPage(), batch, demo);
+      findings = await auditScreens(await context.newPage(), roleStops, demo);
       await context.close();
     });
 

@@ -1,5 +1,5 @@
 import axe from "axe-core";
-import { navigateInApp, pathOf, settled } from "../tour/stop";
+import { navigateInApp, pathOf, settled } from "../../tour/stop";
 
 /** Runs in the page, so it cannot reference anything outside its body. */
 async function auditVisibleScreen() {
