@@ -2,7 +2,7 @@ import { documentRoutes } from "@waidkreis/contracts/routes/documents";
 import { LIMITS } from "@waidkreis/contracts/rules/limits";
 import { drawPdf } from "@waidkreis/dev/media/pdfs";
 import { upload } from "@waidkreis/dev/media/upload";
-import { readFile } from "node:fs/promises";
+import { readFile, writeFile } from "node:fs/promises";
 import { attach } from "./attach";
 import { answer, button, expect, field, INSTALLED, installed, shown, test } from "./fixtures";
 
@@ -74,7 +74,10 @@ test("an admin replaces a broken file, is told why others are refused, then rena
   await field(page, "Ordner").fill("formulare ");
   await button(page, "Entwurf.pdf entfernen").click();
 
-  await attach(page, asFile("Scan.pdf", Buffer.concat([pdf], LIMITS.fileBytes + 1)));
+  // Playwright takes seconds to transfer a buffer of this size.
+  const oversizedPath = test.info().outputPath("Scan.pdf");
+  await writeFile(oversizedPath, Buffer.concat([pdf], LIMITS.fileBytes + 1));
+  await attach(page, oversizedPath);
   await expect(shown(page, "Erlaubt sind höchstens 20 MB")).toBeVisible();
   await attach(page, asFile("Seite.pdf", Buffer.from("<!doctype html><p>Satzung")));
   await button(page, "Speichern").click();
