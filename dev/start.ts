@@ -44,21 +44,17 @@ await app.register(proxy, { upstream: metroAddress, websocket: true });
 await app.listen({ port: context.settings.PORT, host: context.settings.HOST });
 
 const reach = context.settings.HOST === "127.0.0.1" ? "--localhost" : "--lan";
-const metro = spawn(
-  process.execPath,
-  [resolve("expo/bin/cli"), "start", "--dev-client", reach, "--port", METRO_PORT],
-  {
-    cwd: fileURLToPath(new URL(".", import.meta.url)),
-    env: {
-      ...process.env,
-      EXPO_OFFLINE: "1",
-      EXPO_NO_TELEMETRY: "1",
-      EXPO_UNSTABLE_HEADLESS: "1",
-      EXPO_PUBLIC_SERVER_URL: context.settings.PUBLIC_URL,
-    },
-    stdio: ["ignore", "inherit", "inherit"],
+const metro = spawn(process.execPath, [resolve("expo/bin/cli"), "start", "--dev-client", reach, "--port", METRO_PORT], {
+  cwd: fileURLToPath(new URL(".", import.meta.url)),
+  env: {
+    ...process.env,
+    EXPO_OFFLINE: "1",
+    EXPO_NO_TELEMETRY: "1",
+    EXPO_UNSTABLE_HEADLESS: "1",
+    EXPO_PUBLIC_SERVER_URL: context.settings.PUBLIC_URL,
   },
-);
+  stdio: ["ignore", "inherit", "inherit"],
+});
 metro.on("exit", (code) => process.exit(code ?? 0));
 process.on("exit", () => metro.kill());
 for (const signal of ["SIGINT", "SIGTERM", "SIGHUP"]) process.on(signal, () => process.exit(0));
