@@ -4,10 +4,11 @@ import { HOUR_MS, iso, millis } from "@waidkreis/contracts/rules/time";
 import type { GroupSummary, JoinRequest } from "@waidkreis/contracts/schemas/groups";
 import { findGroup, findGroupByCode, listGroupSummaries } from "../../infrastructure/repositories/group-repository";
 import { countWrongCodes, insertWrongCode } from "../../infrastructure/repositories/invitation-repository";
-import { listAdminIds, lockUser, UNPLACED, updateUser } from "../../infrastructure/repositories/user-repository";
+import { listAdminIds, lockUser, updateUser } from "../../infrastructure/repositories/user-repository";
 import type { Account, Context } from "../context";
 import { found, Refusal } from "../refusal";
-import { tell, withdrawNotices } from "./notice-service";
+import { removePendingMember } from "./member-service";
+import { tell } from "./notice-service";
 
 export async function searchGroups({ db }: Context, search: string): Promise<GroupSummary[]> {
   const groups = await listGroupSummaries(db);
@@ -52,7 +53,6 @@ export async function joinGroup(
 export function withdrawRequest({ db }: Context, account: Account): Promise<void> {
   return db.transaction(async (tx) => {
     if (found(await lockUser(tx, account.id)).status !== "pending") throw new Refusal("notPending");
-    await updateUser(tx, account.id, UNPLACED);
-    await withdrawNotices(tx, [account.id]);
+    await removePendingMember(tx, account.id);
   });
 }

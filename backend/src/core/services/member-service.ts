@@ -3,6 +3,7 @@ import type { Member, MemberChanges } from "@waidkreis/contracts/schemas/members
 import { lock, type Executor } from "../../infrastructure/database";
 import { removeRepliesOfUser } from "../../infrastructure/repositories/event-repository";
 import { findGroup } from "../../infrastructure/repositories/group-repository";
+import { deleteNoticesOfUser } from "../../infrastructure/repositories/notice-repository";
 import { cancelUpcoming } from "../../infrastructure/repositories/reservation-repository";
 import {
   activatePending,
@@ -66,11 +67,17 @@ export function approveMembers(context: Context, actor: Actor, ids: string[]): P
   });
 }
 
+export async function removePendingMember(tx: Executor, userId: string): Promise<void> {
+  await updateUser(tx, userId, UNPLACED);
+  await withdrawNotices(tx, [userId]);
+  // A member who was set back to pending still has the group's notices.
+  await deleteNoticesOfUser(tx, userId);
+}
+
 /** Unlike blocking, this leaves the person free to ask again or elsewhere. */
 export function declineMember({ db }: Context, actor: Actor, id: string): Promise<void> {
   return db.transaction(async (tx) => {
     if (found(await lockMember(tx, actor.groupId, id)).status !== "pending") throw new Refusal("notPending");
-    await updateUser(tx, id, UNPLACED);
-    await withdrawNotices(tx, [id]);
+    await removePendingMember(tx, id);
   });
 }

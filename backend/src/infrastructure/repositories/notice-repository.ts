@@ -21,7 +21,6 @@ const page = prepared((db) =>
     .select(noticeColumns)
     .from(notices)
     .innerJoin(messages, itsMessage)
-    .innerJoin(users, itsReader)
     .where(
       and(
         eq(notices.userId, sql.placeholder("userId")),
@@ -53,6 +52,10 @@ const unread = prepared((db) => {
 
 export function listNotices(db: Executor, userId: string, after: Position): Promise<Notice[]> {
   return page(db).execute({ userId, ...after });
+}
+
+export async function deleteNoticesOfUser(tx: Executor, userId: string): Promise<void> {
+  await tx.delete(notices).where(eq(notices.userId, userId));
 }
 
 /** By user id. Those with nothing unread are left out. */
