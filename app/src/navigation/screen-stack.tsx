@@ -1,5 +1,5 @@
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
-import type { ComponentType, ReactNode } from "react";
+import { memo, type ComponentType, type ReactNode } from "react";
 import { ScreenBoundary } from "../components/common/screen-boundary";
 import type { ScreenEntry } from "./screen-entry";
 
@@ -28,7 +28,7 @@ function getRouteId({ params }: { params: RouteParams }): string | undefined {
   return params?.outboxId ?? params?.id;
 }
 
-export function ScreenStack({ screens }: { screens: StackScreens }): ReactNode {
+export const ScreenStack = memo(function ScreenStack({ screens }: { screens: StackScreens }): ReactNode {
   return (
     <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
       {Object.entries(screens).map(([name, entry], index) => {
@@ -46,4 +46,4 @@ export function ScreenStack({ screens }: { screens: StackScreens }): ReactNode {
       })}
     </Stack.Navigator>
   );
-}
+});

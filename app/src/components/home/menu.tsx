@@ -1,5 +1,5 @@
 import type { ParseKeys } from "i18next";
-import type { ReactNode } from "react";
+import { memo, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import type { IconName } from "../../constants/icons";
 import { useNavigate } from "../../hooks/routing/use-navigate";
@@ -16,7 +16,7 @@ interface Props {
   counts?: Partial<Record<PlainScreen, number>>;
 }
 
-export function Menu({ title, entries, counts }: Props): ReactNode {
+export const Menu = memo(function Menu({ title, entries, counts }: Props): ReactNode {
   const { t } = useTranslation();
   const { open } = useNavigate();
   return (
@@ -32,4 +32,4 @@ export function Menu({ title, entries, counts }: Props): ReactNode {
       ))}
     </Section>
   );
-}
+});
