@@ -14,7 +14,11 @@ import { useOnResume } from "../session/use-on-resume";
 
 const TIMER_MS = 2_000;
 
-/** Sends the outbox on reconnect, on foreground and by timer, and tells the user of a refusal. */
+function listWaitingIds(items: OutboxItem[]): string[] {
+  return items.filter(({ refusal }) => !refusal).map(({ id }) => id);
+}
+
+/** Sends the loaded outbox on reconnect, on foreground and by timer, and tells the user of a refusal. */
 export function useOutboxSending(): void {
   const { t } = useTranslation();
   const { open } = useNavigate();
@@ -37,8 +41,8 @@ export function useOutboxSending(): void {
   useEffect(() => {
     if (!token) return;
     const box = outbox();
-    void box.reload().then(sweepKeptFiles);
-    let waiting: string[] = [];
+    void sweepKeptFiles();
+    let waiting = listWaitingIds(store.get(outboxItemsAtom));
     const timer = setInterval(() => waiting.length > 0 && void box.flush(), TIMER_MS);
     const stops = [
       () => clearInterval(timer),
@@ -46,7 +50,7 @@ export function useOutboxSending(): void {
       store.sub(outboxItemsAtom, () => {
         const items = store.get(outboxItemsAtom);
         const refused = items.find(({ id, refusal }) => refusal && waiting.includes(id));
-        waiting = items.filter(({ refusal }) => !refusal).map(({ id }) => id);
+        waiting = listWaitingIds(items);
         if (refused) void tellOfRefusal(refused);
       }),
     ];
