@@ -8,6 +8,7 @@ import { randomUUID } from "node:crypto";
 import { afterEach, beforeEach, describe, expect, test } from "vitest";
 import { fanOutPush, sweepNotices } from "../src/core/jobs/notice-jobs";
 import { announce, tell, withdrawNotices } from "../src/core/services/notice-service";
+import { ensureUser } from "../src/infrastructure/repositories/user-repository";
 import { waitIfNearMidnight } from "./support/midnight";
 import { pushesTo, pushNews } from "./support/pushes";
 import { testServer } from "./support/test-server";
@@ -32,6 +33,16 @@ describe("who gets a push", () => {
       { topic: "news", targetId: id, title: "Kitzrettung", alert: true, read: false },
     ]);
     expect([...(await alertsTo(admin)), ...(await alertsTo(strangers.member))]).toEqual([]);
+  });
+
+  test("a member whose sign-in is in progress gets it", async () => {
+    const { admin, member } = await smallGroup();
+    await db.transaction(async (tx) => {
+      await ensureUser(tx, member.email, "de");
+      await pushNews(admin);
+      await server.jobsDone();
+    });
+    expect(await alertsTo(member)).toEqual([true]);
   });
 
   test("an unflagged post and an edit give none", async () => {

@@ -6,7 +6,6 @@ import { readdir } from "node:fs/promises";
 export const SALE = { kind: "sale", title: "Fernglas 8×56" };
 export const VENISON = { kind: "venison", species: "roeDeer", cut: "Rücken", weightKg: 1.8, push: true };
 export const OPPORTUNITY = { kind: "opportunity", title: "Begehungsschein", offerOrRequest: "offer" };
-// Beyond the reach of the demo group's adverts, which may be in the same database.
 export const IN_TERRITORY = { lat: 54.91, lng: 10.41 };
 
 export const sighting = (fields = {}) => ({
