@@ -139,6 +139,14 @@ test("the data export is downloaded natively, with the bearer token, and then sh
   expect(device.sharedFiles).toMatchObject([{ name: "Waidkreis Gisela Voß.zip", mimeType: "application/zip" }]);
 });
 
+test("a failed download of the data export shows an error and shares nothing", async () => {
+  jest.spyOn(File, "downloadFileAsync").mockRejectedValueOnce(new Error("Unable to download a file"));
+  await launchScreen(users.member, "Settings");
+  await pressControl("Meine Daten herunterladen");
+  expect(screen.getByText(/^Das Herunterladen hat nicht geklappt/)).toBeVisible();
+  expect(device.sharedFiles).toEqual([]);
+});
+
 describe("video", () => {
   async function pickReel(duration) {
     const uri = writeMediaFile("IMG_2.mov", { width: 2160, height: 3840, duration });

@@ -1,8 +1,10 @@
 import { screen } from "@testing-library/react-native";
 import { accountRoutes } from "@waidkreis/contracts/routes/account";
+import { contactRoutes } from "@waidkreis/contracts/routes/contacts";
 import { huntRoutes } from "@waidkreis/contracts/routes/hunts";
 import { MINUTE_MS } from "@waidkreis/contracts/rules/time";
 import { api, ids, launchApp, launchScreen, users } from "../support/app-harness";
+import { device } from "../support/device";
 import { advanceTime, enterText, pressControl, setOnline } from "../support/user-actions";
 
 describe("a queued defect", () => {
@@ -29,6 +31,24 @@ describe("a queued defect", () => {
     await pressControl("Verwerfen");
     expect(screen.getByText(/^Der Eintrag ist schon angekommen/)).toBeVisible();
   });
+
+  test("that gets no response while the user confirms discarding it is reported as possibly arrived", async () => {
+    await pressControl("Verwerfen");
+    device.interceptRequest = ({ method }) => method === "post" && Promise.reject(new Error("Network Error"));
+    await setOnline(true);
+    await pressControl("Verwerfen");
+    expect(screen.getByText(/ist vielleicht angekommen/)).toBeVisible();
+  });
+});
+
+test("a form filled from a stale copy keeps a change that was made on another device", async () => {
+  const params = { id: ids.contact };
+  await launchScreen(users.admin, "Contacts");
+  api.callRoute(users.admin, contactRoutes.update, { params, body: { note: "Tag und Nacht" } });
+  await pressControl("Karl Schweiß bearbeiten");
+  await enterText("Telefon", "0171 3920014");
+  await pressControl("Speichern");
+  expect(api.database.contacts.get(ids.contact)).toMatchObject({ phone: "0171 3920014", note: "Tag und Nacht" });
 });
 
 test("saving a stand plan that has changed meanwhile asks first", async () => {

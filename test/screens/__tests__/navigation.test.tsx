@@ -1,7 +1,25 @@
 import { screen } from "@testing-library/react-native";
 import { harvestRoutes } from "@waidkreis/contracts/routes/harvest";
 import { api, ids, launchApp, launchScreen, SERVER_URL, users } from "../support/app-harness";
-import { enterText, pressControl } from "../support/user-actions";
+import { advanceTime, enterText, pressControl } from "../support/user-actions";
+
+test("an old sign-in link leads a signed-in user into the app", async () => {
+  await launchApp({ user: users.member, url: `${SERVER_URL}/sign-in#token=expired` });
+  await pressControl("Weiter zu Waidkreis");
+  expect(screen.getByRole("tab", { name: "Aktuelles" })).toBeSelected();
+});
+
+test("navigation does not restart the snackbar's timeout of four seconds", async () => {
+  await launchScreen(users.member, "Rename");
+  await enterText("Dein Name", "Gisela");
+  await pressControl("Speichern");
+  await advanceTime(3_000);
+  await pressControl("Termine", "tab");
+  expect(screen.getByText("Gespeichert.")).toBeVisible();
+
+  await advanceTime(2_000);
+  expect(screen.queryByText("Gespeichert.")).not.toBeOnTheScreen();
+});
 
 test("the public URL of a legal page opens for a signed-in member", async () => {
   await launchApp({ user: users.member, url: `${SERVER_URL}/legal/imprint` });

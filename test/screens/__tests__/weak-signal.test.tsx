@@ -1,9 +1,10 @@
 import { screen } from "@testing-library/react-native";
 import { i18n } from "@waidkreis/app/src/i18n";
+import { serverPushGateway } from "@waidkreis/app/src/services/push/server-push-gateway";
 import { harvestRoutes } from "@waidkreis/contracts/routes/harvest";
 import { newsRoutes } from "@waidkreis/contracts/routes/news";
 import { LIMITS } from "@waidkreis/contracts/rules/limits";
-import { api, ids, launchApp, launchScreen, users } from "../support/app-harness";
+import { api, ids, launchApp, launchScreen, push, SERVER_URL, terminateApp, users } from "../support/app-harness";
 import { device } from "../support/device";
 import { YEARLING_SHOT } from "../support/sample-group";
 import { advanceTime, emitGpsFix, enterText, pressControl, tapSketchMapCentre } from "../support/user-actions";
@@ -40,11 +41,50 @@ describe("leaving the harvest form while it is being sent", () => {
   });
 });
 
-test("a reply stays selected if the refetch after it fails", async () => {
-  await launchScreen(users.member, "Event", { id: ids.event });
-  device.interceptRequest = ({ method }) => method === "get" && Promise.reject(new Error("Network Error"));
-  await pressControl("Nein", "radio");
-  expect(screen.getByRole("radio", { name: "Nein" })).toBeChecked();
+describe("if the connection drops right after a write's response", () => {
+  function failReads() {
+    device.interceptRequest = ({ method }) => method === "get" && Promise.reject(new Error("Network Error"));
+  }
+
+  test("a reply stays selected", async () => {
+    await launchScreen(users.member, "Event", { id: ids.event });
+    failReads();
+    await pressControl("Nein", "radio");
+    expect(screen.getByRole("radio", { name: "Nein" })).toBeChecked();
+  });
+
+  test("a new reservation is listed", async () => {
+    await launchScreen(users.member, "MyReservations");
+    await pressControl("Freien Stand finden");
+    await pressControl("Nächster Tag");
+    await pressControl("Moorkanzel");
+    failReads();
+    await pressControl("Reservieren");
+    await pressControl("Zurück");
+    expect(screen.getByRole("button", { name: /^Stornieren: Moorkanzel.*Morgen/ })).toBeVisible();
+  });
+
+  test("the last free shot turns the light red, also after a restart", async () => {
+    api.callRoute(users.admin, harvestRoutes.create, { body: { ...YEARLING_SHOT, count: 2 } });
+    await launchScreen(users.member, "ReportHarvest");
+    await pressControl("Jährling", "radio");
+    failReads();
+    await pressControl("Meldung senden");
+    await terminateApp();
+    await launchApp({ url: `${SERVER_URL}/more/harvest/free` });
+    expect(screen.getByRole("img", { name: "Abschussampel: rot" })).toBeVisible();
+    expect(screen.getByText(/10 von 10/)).toBeVisible();
+  });
+});
+
+test("two topic switches that are flipped before the first response are both stored", async () => {
+  push.setTopics = serverPushGateway.setTopics;
+  await launchScreen(users.member, "Settings");
+  delayRequests();
+  await pressControl(/^Neue Beiträge/, "switch");
+  await pressControl(/^Wildbret/, "switch");
+  await advanceTime(4 * LATENCY_MS);
+  expect(api.database.users.get(users.member.id).pushOptIns).toEqual(["documents", "venison"]);
 });
 
 test("loading the next page does not cancel the refetch of the first", async () => {

@@ -1,10 +1,11 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { cleanupAsync, render } from "@testing-library/react-native";
+import { calendarViewAtom } from "@waidkreis/app/src/atoms/calendar-atoms";
 import { onlineAtom } from "@waidkreis/app/src/atoms/connection-atoms";
 import { questionAtom, remarkAtom } from "@waidkreis/app/src/atoms/feedback-atoms";
 import { inviteCodeAtom, signInTokenAtom } from "@waidkreis/app/src/atoms/link-atoms";
 import { mayLocateAtom } from "@waidkreis/app/src/atoms/map-atoms";
-import { themeChoiceAtom } from "@waidkreis/app/src/atoms/preference-atoms";
+import { languageAtom, themeChoiceAtom } from "@waidkreis/app/src/atoms/preference-atoms";
 import { beginSession, endSession, sessionAtom } from "@waidkreis/app/src/atoms/session-atoms";
 import { store } from "@waidkreis/app/src/atoms/store";
 import { createApp } from "@waidkreis/app/src/create-app";
@@ -56,6 +57,8 @@ afterEach(async () => {
   await endSession();
   store.set(inviteCodeAtom, "");
   store.set(themeChoiceAtom, "system");
+  store.set(languageAtom, "de");
+  store.set(calendarViewAtom, "list");
   await AsyncStorage.clear();
   clearDirectory(Paths.document);
   clearDirectory(Paths.cache);
