@@ -48,7 +48,8 @@ const MISSING_IN_HERMES = [
 
 export default defineConfig([
   globalIgnores(["**/dist/", "**/.expo/", "**/test-results/", "data/"]),
-  expo,
+  // Expo's config does not match .mts files.
+  expo.map((entry) => (entry.files?.includes("**/*.ts") ? { ...entry, files: [...entry.files, "**/*.mts"] } : entry)),
   {
     rules: {
       // The type checker finds these faults, and far faster.
@@ -62,11 +63,11 @@ export default defineConfig([
     },
   },
   {
-    files: ["**/*.{ts,tsx}"],
+    files: ["**/*.{ts,tsx,mts}"],
     rules: { "@typescript-eslint/no-explicit-any": "error", "max-lines": ["error", 300] },
   },
   {
-    files: ["**/*.{ts,tsx}"],
+    files: ["**/*.{ts,tsx,mts}"],
     ignores: TESTS,
     rules: {
       "@typescript-eslint/explicit-function-return-type": ["error", { allowExpressions: true }],
