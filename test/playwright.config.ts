@@ -9,7 +9,14 @@ export default defineConfig({
   projects: [
     // One worker, so that the demo group is seeded once. It has the most work and therefore starts first.
     { name: "demo", testDir: "browser/demo", workers: 1 },
-    { name: "flows", testDir: "browser", testIgnore: "**/browser/demo/*", fullyParallel: true },
+    {
+      name: "flows",
+      testDir: "browser",
+      testIgnore: "**/browser/demo/*",
+      fullyParallel: true,
+      // These pages live for seconds, so V8's optimizing compilers cost more CPU time than they save.
+      use: { launchOptions: chromiumOptions(["--js-flags=--no-maglev --no-turbofan"]) },
+    },
   ],
   // The extra worker uses the CPU while others wait for timers.
   workers: Math.min(availableParallelism() + 1, MAX_WORKERS),
