@@ -25,15 +25,8 @@ export default {
     dev: { entry: ["server/import-worker.js"], includeEntryExports: true, ignoreDependencies: APP_DEPENDENCIES },
     test: {
       entry: ["bench/*.ts", "native/*.test.ts", "*/__tests__/*", "screens/*.test.tsx", "tour/features/*.ts"],
-      // jest-expo provides the two Babel packages, and expo provides expo-modules-core.
-      // abort-controller is React Native's own polyfill.
-      ignoreDependencies: [
-        ...APP_DEPENDENCIES,
-        "abort-controller",
-        "expo-modules-core",
-        "babel-jest",
-        "babel-preset-expo",
-      ],
+      // expo provides expo-modules-core. abort-controller is React Native's own polyfill.
+      ignoreDependencies: [...APP_DEPENDENCIES, "abort-controller", "expo-modules-core"],
     },
   },
 } satisfies KnipConfig;

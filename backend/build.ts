@@ -2,6 +2,7 @@ import { build } from "esbuild";
 import manifest from "./package.json" with { type: "json" };
 
 await build({
+  absWorkingDir: import.meta.dirname,
   entryPoints: {
     main: "src/main.ts",
     "import-worker": "src/import-worker.ts",

@@ -2,7 +2,7 @@ import { createRequire } from "node:module";
 
 const require = createRequire(import.meta.url);
 
-// Patterns for the files in node_modules that are not CommonJS. Babel dominates a cold run, so keep this list short.
+// Patterns for the files in node_modules that are not CommonJS.
 const UNTRANSPILED_PACKAGES = [
   "react-native/(?!Libraries/Renderer/implementations)",
   "@react-native/(assets-registry|jest-preset|js-polyfills|virtualized-lists)",
@@ -15,21 +15,30 @@ const UNTRANSPILED_PACKAGES = [
   "kdbush",
 ];
 
+/** SWC takes precedence over the preset's Babel, which adds 40 s per platform to an uncached run. */
+function createTransformer(platform, parser) {
+  const transform = {
+    react: { runtime: "automatic" },
+    useDefineForClassFields: false,
+    optimizer: { simplify: false, globals: { envs: { EXPO_OS: JSON.stringify(platform) } } },
+  };
+  return ["@swc/jest", { jsc: { parser, transform } }];
+}
+
 function createProject(platform) {
   const { watchPlugins, ...preset } = require(`jest-expo/${platform}/jest-preset`);
-  const babelOptions = {
-    // The only user of worklets is react-native-keyboard-controller, which is mocked.
-    presets: [["babel-preset-expo", { reanimated: false, worklets: false }]],
-    plugins: ["dynamic-import-node"],
-    caller: { name: "metro", bundler: "metro", engine: "hermes", platform },
-  };
   return {
     ...preset,
     rootDir: "..",
     roots: ["<rootDir>/app/src", "<rootDir>/test/screens", "<rootDir>/test/memory-api"],
     // Platform-independent unit tests run under one preset only.
     testMatch: ["**/test/screens/*.test.tsx", ...(platform === "ios" ? ["**/__tests__/*.test.ts?(x)"] : [])],
-    transform: { ...preset.transform, "\\.[jt]sx?$": ["babel-jest", babelOptions] },
+    transform: {
+      "\\.ts$": createTransformer(platform, { syntax: "typescript" }),
+      "\\.tsx$": createTransformer(platform, { syntax: "typescript", tsx: true }),
+      "\\.jsx?$": createTransformer(platform, { syntax: "flow", all: true, jsx: true, enums: true, components: true }),
+      ...preset.transform,
+    },
     transformIgnorePatterns: [`node_modules/(?!(${UNTRANSPILED_PACKAGES.join("|")}))`],
     setupFilesAfterEnv: [
       "<rootDir>/test/screens/support/hermes-globals.ts",
