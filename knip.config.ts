@@ -24,7 +24,7 @@ export default {
     contracts: { includeEntryExports: true },
     dev: { entry: ["server/import-worker.js"], includeEntryExports: true, ignoreDependencies: APP_DEPENDENCIES },
     test: {
-      entry: ["bench/*.ts", "native/*.test.ts", "*/__tests__/*", "screens/*.test.tsx", "tour/features/*.ts"],
+      entry: ["bench/*.ts", "native/*.test.ts", "*/__tests__/*", "screens/*.tsx", "tour/features/*.ts"],
       // expo provides expo-modules-core. abort-controller is React Native's own polyfill.
       ignoreDependencies: [...APP_DEPENDENCIES, "abort-controller", "expo-modules-core"],
     },

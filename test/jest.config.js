@@ -31,8 +31,11 @@ function createProject(platform) {
     ...preset,
     rootDir: "..",
     roots: ["<rootDir>/app/src", "<rootDir>/test/screens", "<rootDir>/test/memory-api"],
-    // Platform-independent unit tests run under one preset only.
-    testMatch: ["**/test/screens/*.test.tsx", ...(platform === "ios" ? ["**/__tests__/*.test.ts?(x)"] : [])],
+    // Platform-independent tests run under one preset only.
+    testMatch: [
+      `**/test/screens/*.test?(.${platform}).tsx`,
+      ...(platform === "ios" ? ["**/__tests__/*.test.ts?(x)"] : []),
+    ],
     transform: {
       "\\.ts$": createTransformer(platform, { syntax: "typescript" }),
       "\\.tsx$": createTransformer(platform, { syntax: "typescript", tsx: true }),

@@ -1,8 +1,12 @@
 import { atom } from "jotai";
+import type { FormBackup } from "../services/form-backup";
 import { signInTokenAtom } from "./link-atoms";
 import { store } from "./store";
 
 export const unsavedFormsAtom = atom(0);
+
+/** Holds a backup until its form has mounted. */
+export const recoveredFormAtom = atom<FormBackup>();
 
 const reloadLosesNothingAtom = atom((get) => get(unsavedFormsAtom) === 0 && !get(signInTokenAtom));
 

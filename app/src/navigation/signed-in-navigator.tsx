@@ -12,6 +12,7 @@ import { OfflineBar } from "../components/home/offline-bar";
 import { NoticeLayer } from "../components/notices/notice-layer";
 import { TABS } from "../constants/tabs";
 import { useAsyncValue } from "../hooks/common/use-async-value";
+import { useFormRecovery } from "../hooks/form/use-form-recovery";
 import { useOutboxSending } from "../hooks/outbox/use-outbox-sending";
 import { useSessionUpkeep } from "../hooks/session/use-session-upkeep";
 import { UserContext } from "../hooks/session/use-user";
@@ -65,6 +66,7 @@ const loadOutbox = async (): Promise<OutboxItem[]> => outbox().reload();
 function SessionServices(): ReactNode {
   useSessionUpkeep(preloads);
   useOutboxSending();
+  useFormRecovery();
   return <NoticeLayer />;
 }
 

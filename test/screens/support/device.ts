@@ -15,6 +15,8 @@ function createInitialState() {
     position: null,
     /** The result of the next image picker or document picker call. An empty array cancels the picker. */
     pickerAssets: [],
+    /** The result that Android holds for an app that it destroyed while the camera was open. */
+    pendingPickerAssets: [],
     /** Android has no push token without Firebase. */
     pushToken: null,
     notifications: [],

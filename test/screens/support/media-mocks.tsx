@@ -11,7 +11,11 @@ jest.mock("expo-image-picker", () => ({
   getCameraPermissionsAsync: () => mockSystem.getPermission("camera"),
   requestCameraPermissionsAsync: () => mockSystem.requestPermission("camera"),
   launchImageLibraryAsync: async () => mockGetPickerResult(),
-  launchCameraAsync: () => mockSystem.assertPermission("camera").then(mockGetPickerResult),
+  launchCameraAsync: jest.fn(() => mockSystem.assertPermission("camera").then(mockGetPickerResult)),
+  async getPendingResultAsync() {
+    const assets = mockSystem.device.pendingPickerAssets.splice(0);
+    return assets.length > 0 ? { canceled: false, assets } : null;
+  },
 }));
 
 jest.mock("expo-image-manipulator", () => {

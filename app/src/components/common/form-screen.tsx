@@ -3,6 +3,7 @@ import { useFormState, type FieldValues } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { AccessibilityInfo } from "react-native";
 import type { AppForm } from "../../hooks/form/use-app-form";
+import { DraftContext } from "../../hooks/form/use-form-backup";
 import { InvalidFieldsContext, useScrollToError } from "../../hooks/form/use-scroll-to-error";
 import { describeError } from "../../i18n/describe";
 import { AppText } from "./app-text";
@@ -76,13 +77,15 @@ export function FormScreen<Values extends FieldValues, Valid>({
   return (
     <Screen title={title} actions={actions} width={width} fill={fill} footer={buttons} scrollRef={scrollRef}>
       <InvalidFieldsContext value={invalidFields}>
-        {fill ? (
-          children
-        ) : (
-          <Column ref={contentRef} collapsable={false}>
-            {children}
-          </Column>
-        )}
+        <DraftContext value={submit.form.draft}>
+          {fill ? (
+            children
+          ) : (
+            <Column ref={contentRef} collapsable={false}>
+              {children}
+            </Column>
+          )}
+        </DraftContext>
       </InvalidFieldsContext>
     </Screen>
   );

@@ -51,6 +51,7 @@ export function AttachmentField<Values extends FieldValues, Valid>({
   const value: Attachment[] = field.value;
   const [sources, setSources] = useState<Source[]>();
   const { add, remove, progress, problems } = useAttachments({
+    fieldName: name,
     value,
     accept,
     max,

@@ -1,7 +1,7 @@
 import { zodResolver } from "@hookform/resolvers/zod";
 import { useNavigation } from "@react-navigation/native";
 import { problemKey } from "@waidkreis/contracts/schemas/problems";
-import { useRef, useState } from "react";
+import { useLayoutEffect, useRef, useState } from "react";
 import { useForm, type DefaultValues, type FieldValues, type Path, type UseFormReturn } from "react-hook-form";
 import type * as z from "zod";
 import { ApiError } from "../../api/api-error";
@@ -41,6 +41,12 @@ export function useAppForm<Values extends FieldValues, Valid>(
   const whileSaving = useLeaveGuard(asksBeforeLeaving && form.formState.isDirty);
   const [failure, setFailure] = useState<unknown>(() => edited?.refusal && new ApiError(edited.refusal));
   const submitting = useRef(false);
+
+  // The default values are kept, so that the restored input counts as unsaved.
+  const { reset } = form;
+  useLayoutEffect(() => {
+    if (draft.backup) reset(draft.backup.values as Values, { keepDefaultValues: true });
+  }, [draft.backup, reset]);
 
   function showError(error: unknown): void {
     // The user may have left while the request was running.

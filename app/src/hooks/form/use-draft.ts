@@ -3,8 +3,10 @@ import { randomUUID } from "expo-crypto";
 import { useEffect, useRef, useState } from "react";
 import { outbox, outboxItemsAtom } from "../../atoms/outbox-atoms";
 import { store } from "../../atoms/store";
+import type { FormBackup } from "../../services/form-backup";
 import type { OutboxItem } from "../../services/outbox/outbox-item";
 import { useNavigate } from "../routing/use-navigate";
+import { useRecoveredForm } from "./use-form-recovery";
 
 /** Ties a form to the outbox item that it makes, or that it was opened to edit. */
 export interface Draft {
@@ -12,7 +14,9 @@ export interface Draft {
   newId: string;
   /** Set when the form was opened from the outbox. */
   itemId?: string;
-  editor(): OutboxItem["editor"];
+  /** Set when the form was reopened after Android destroyed the app. */
+  backup?: FormBackup;
+  editor(): NonNullable<OutboxItem["editor"]>;
   release(): Promise<unknown> | undefined;
   isFormMounted(): boolean;
 }
@@ -29,6 +33,7 @@ export function useDraft(currentValues: () => unknown, isDirty: boolean): Draft 
   const { back } = useNavigate();
   const { name: screen, params } = useRoute();
   const item = useEditedItem();
+  const backup = useRecoveredForm();
   const [newId] = useState(() => item?.editor?.newId ?? randomUUID());
   const release = useRef<Draft["release"]>(undefined);
   const isMounted = useRef(false);
@@ -53,6 +58,7 @@ export function useDraft(currentValues: () => unknown, isDirty: boolean): Draft 
   return {
     newId,
     itemId: item?.id,
+    backup,
     editor: () => ({ screen, params, newId, values: currentValues() }),
     release: () => release.current?.(),
     isFormMounted: () => isMounted.current,

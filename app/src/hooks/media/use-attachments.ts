@@ -1,15 +1,18 @@
 import { LIMITS } from "@waidkreis/contracts/rules/limits";
 import type { Accepted } from "@waidkreis/contracts/rules/media";
 import { randomUUID } from "expo-crypto";
-import { useEffect, useRef, useState } from "react";
+import { useEffect, useEffectEvent, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
+import { notifyFailure } from "../../atoms/feedback-atoms";
 import { describeError } from "../../i18n/describe";
 import type { Attachment } from "../../services/attachment";
 import type { PickedFile } from "../../services/picking/picked-file";
 import { kindOfPicked, prepareFile } from "../../services/picking/prepare-file";
-import { pickFrom, type Source } from "../../services/picking/sources";
+import { pickFrom, takePendingFiles, type Source } from "../../services/picking/sources";
+import { useFormBackup } from "../form/use-form-backup";
 
 interface Options {
+  fieldName: string;
   value: Attachment[];
   onChange(value: Attachment[]): void;
   accept: Accepted;
@@ -26,12 +29,14 @@ interface Attachments {
   problems: string[];
 }
 
-export function useAttachments({ value, onChange, accept, max }: Options): Attachments {
+export function useAttachments({ fieldName, value, onChange, accept, max }: Options): Attachments {
   const { t } = useTranslation();
   const [progress, setProgress] = useState<number>();
   const [problems, setProblems] = useState<string[]>([]);
   const [running] = useState(() => new Map<string, AbortController>());
   const latest = useRef(value);
+  const preparedAttachments = value.filter(({ preparing }) => !preparing);
+  const { wasInterrupted, runWithBackup } = useFormBackup(fieldName, preparedAttachments);
 
   useEffect(() => {
     latest.current = value;
@@ -72,13 +77,21 @@ export function useAttachments({ value, onChange, accept, max }: Options): Attac
     };
   }
 
-  async function add(source: Source): Promise<void> {
+  function addPickedFiles(picked: PickedFile[]): void {
     const room = max - latest.current.length;
-    const picked = await pickFrom(source, accept, room);
     setProblems(picked.length > room ? [t("media.tooMany", { count: picked.length - room, max })] : []);
     const jobs = picked.slice(0, room).map(enlist);
     void jobs.reduce((earlier, job) => earlier.then(job), Promise.resolve());
   }
+
+  async function add(source: Source): Promise<void> {
+    addPickedFiles(await runWithBackup(() => pickFrom(source, accept, max - latest.current.length)));
+  }
+
+  const addPendingFiles = useEffectEvent(() => takePendingFiles().then(addPickedFiles, notifyFailure));
+  useEffect(() => {
+    if (wasInterrupted) void addPendingFiles();
+  }, [wasInterrupted]);
 
   return { add, remove, progress, problems };
 }

@@ -28,6 +28,12 @@ function filesOf({ assets }: Picker.ImagePickerResult): PickedFile[] {
   }));
 }
 
+/** The result that the camera or library delivered after Android had destroyed the app. It can be read once. */
+export async function takePendingFiles(): Promise<PickedFile[]> {
+  const result = await Picker.getPendingResultAsync();
+  return result && "assets" in result ? filesOf(result) : [];
+}
+
 export async function pickFrom(source: Source, accept: Accepted, most: number): Promise<PickedFile[]> {
   if (source === "files") return pickFiles(["application/pdf", "image/*"], most > 1);
   if (source === "library") {

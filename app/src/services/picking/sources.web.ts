@@ -7,6 +7,11 @@ export async function sourcesFor(): Promise<Source[]> {
   return ["files"];
 }
 
+/** A browser delivers no picker result to a reloaded page. */
+export async function takePendingFiles(): Promise<PickedFile[]> {
+  return [];
+}
+
 export function pickFrom(_: Source, { kinds }: Accepted, most: number): Promise<PickedFile[]> {
   return pickFiles(
     kinds.flatMap((kind) => CONTENT_TYPES[kind]),
