@@ -5,7 +5,7 @@ test("an admin abroad plans, exports, changes and deletes an event in the group'
   const { admin } = await server.foundGroup();
   const page = await visit(admin, "/calendar", { timezoneId: "America/Vancouver" });
   await button(page, "Neuer Termin").click();
-  await page.getByRole("radio", { name: "Jägerball" }).click();
+  await page.getByRole("radio", { name: "Jägerball", exact: true }).click();
   await field(page, "Datum").fill("4.7.2099");
   await field(page, "Beginn").fill("19.30");
   await field(page, "Ende").fill("2");

@@ -166,6 +166,7 @@ describe("offline", () => {
     device.isOnline = false;
     await launchApp({ url: `${SERVER_URL}/more/contacts` });
     expect(screen.getByText("Karl Schweiß")).toBeVisible();
+    expect(screen.getByRole("button", { name: "0171 1234567 anrufen" })).toBeVisible();
     expect(screen.getByText(/^Offline/)).toBeVisible();
   });
 

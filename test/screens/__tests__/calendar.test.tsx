@@ -13,8 +13,11 @@ describe("the month view of an event from the 10th to the 12th", () => {
   });
 
   test("marks each of its days", () => {
-    const labels = screen.getAllByRole("radio", { name: /Hegeschau/ }).map(({ props }) => props.accessibilityLabel);
-    expect(labels.map((label) => label.match(/\d+/)[0])).toEqual(["10", "11", "12"]);
+    const days = screen.getAllByRole("radio", { name: /Hegeschau/ });
+    expect(days.map(({ props }) => props.accessibilityLabel.match(/\d+/)[0])).toEqual(["10", "11", "12"]);
+    expect(days[0]).toHaveTextContent("10");
+    expect(days[1]).toHaveTextContent("11");
+    expect(days[2]).toHaveTextContent("12");
   });
 
   test("lists it on its last day", async () => {
@@ -38,16 +41,19 @@ test("a reply with guests can be given through the news feed's banner", async ()
   await launchApp({ user: users.admin });
   await pressControl(/Herbstdrückjagd/);
   await pressControl("Ja", "radio");
+  expect(screen.getByText("2 Zusagen · 1 Gast")).toBeVisible();
   await pressControl("Ein Gast mehr");
+  expect(screen.getByText("2 Zusagen · 2 Gäste")).toBeVisible();
   await pressControl("Ein Gast mehr");
   expect(screen.getByText("2 Zusagen · 3 Gäste")).toBeVisible();
 });
 
 test("an admin sees who has replied and who has not", async () => {
+  api.callRoute(users.member, eventRoutes.reply, { params: { id: ids.event }, body: { answer: "yes", guests: 2 } });
   await launchScreen(users.admin, "Event", { id: ids.event });
   await pressControl("Antworten ansehen");
   expect(screen.root).toHaveTextContent(
-    /Zugesagt \(1\).*Gisela Voß.*mit einem Gast.*Noch ohne Antwort \(1\).*Hubert Brandt/,
+    /Zugesagt \(1\).*Gisela Voß.*mit 2 Gästen.*Noch ohne Antwort \(1\).*Hubert Brandt/,
   );
 });
 

@@ -48,6 +48,7 @@ describe("a report of a dead wild boar", () => {
     expect(api.database.harvestReports.list().at(-1)).toMatchObject({
       ageClass: "unknown",
       at: "2024-11-03T05:30:00.000Z",
+      season: "2024/25",
     });
   });
 
@@ -55,6 +56,8 @@ describe("a report of a dead wild boar", () => {
     device.position = IN_TERRITORY;
     expect(screen.getByRole("button", { name: "Revier: Ohne Revier" })).toBeVisible();
     await pressControl("Mein Standort");
+    expect(screen.getByRole("button", { name: "Revier: Eichengrund Nord" })).toBeVisible();
+
     await pressControl("Unbekannt", "radio");
     await pressControl("Meldung senden");
     expect(api.database.harvestReports.list().at(-1)).toMatchObject({
@@ -74,15 +77,15 @@ describe("a venison offer", () => {
     await enterText("Gewicht", "1,8");
     await enterText("Telefon", "0171 / 39200-14");
     await pressControl("Veröffentlichen");
-    await pressControl(/Rücken/);
   });
 
   test("accepts a weight with a decimal comma", () => {
     expect(getOffer()).toMatchObject({ weightKg: 1.8, contactEmail: "" });
-    expect(screen.getByText(/1,8 kg/)).toBeVisible();
+    expect(screen.getByRole("button", { name: /Rücken/ })).toHaveTextContent(/Rücken.*1,8 kg/);
   });
 
   test("accepts a price with a decimal point when it is edited", async () => {
+    await pressControl(/Rücken/);
     await pressControl("Bearbeiten");
     await enterText("Kilopreis", "18.50");
     await pressControl("Speichern");
@@ -91,16 +94,18 @@ describe("a venison offer", () => {
   });
 
   test("hides its phone number once it is done", async () => {
+    await pressControl(/Rücken/);
     expect(screen.getByRole("button", { name: /39200-14/ })).toBeVisible();
     await pressControl("Ist erledigt");
     expect(screen.queryByRole("button", { name: /39200-14/ })).not.toBeOnTheScreen();
-    expect(getOffer().done).toBe(true);
+    expect(getOffer()).toMatchObject({ weightKg: 1.8, contactEmail: "", done: true });
   });
 });
 
 test("the timeline and the reservation form warn of a stand's defect", async () => {
   await launchScreen(users.member, "StandTimeline");
-  await pressControl("Mangel");
+  expect(screen.getByRole("button", { name: "Moorkanzel" })).toHaveTextContent(/Mangel/);
+  await pressControl("Moorkanzel");
   expect(screen.getByLabelText("Beginn")).toBeVisible();
   expect(screen.getByText(/Dritte Sprosse lose/)).toBeVisible();
 });

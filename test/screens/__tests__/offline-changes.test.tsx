@@ -69,18 +69,28 @@ test("the second of two changes to a post keeps the first one's text and photo",
 
   await enterText("Überschrift", "Kitzrettung");
   await pressControl("Speichern");
+  expect(screen.getByText("Wartet auf Versand")).toBeVisible();
+
   await setOnline(true);
   const post = api.database.news.get(ids.news);
   expect(post).toMatchObject({ title: "Kitzrettung", body: "Um 4 Uhr an der Mühle." });
-  expect(post.attachments).toContainEqual(expect.objectContaining({ name: "wiese.jpg" }));
+  expect(post.attachments).toMatchObject([
+    { key: ids.photo },
+    { key: ids.video },
+    { key: ids.pdf },
+    { name: "wiese.jpg" },
+  ]);
 });
 
-test("a queued correction that adds shots counts in the light", async () => {
+test("a queued correction that adds shots counts in the light after a restart", async () => {
   await launchScreen(users.member, "CorrectHarvest", { id: ids.report });
   await setOnline(false);
   await enterText("Anzahl", "9");
   await pressControl("Speichern");
-  await pressControl("Was ist noch frei?");
+  expect(screen.queryByLabelText("Anzahl")).not.toBeOnTheScreen();
+
+  await terminateApp();
+  await launchApp({ url: `${SERVER_URL}/more/harvest/free` });
   expect(screen.getByText(/9 von 10/)).toBeVisible();
 });
 

@@ -60,6 +60,9 @@ describe("if the connection drops right after a write's response", () => {
     await pressControl("Moorkanzel");
     failReads();
     await pressControl("Reservieren");
+    expect(screen.queryByLabelText("Beginn")).not.toBeOnTheScreen();
+    expect(screen.getByText(/^Offline/)).toBeVisible();
+
     await pressControl("Zurück");
     expect(screen.getByRole("button", { name: /^Stornieren: Moorkanzel.*Morgen/ })).toBeVisible();
   });
@@ -68,8 +71,11 @@ describe("if the connection drops right after a write's response", () => {
     api.callRoute(users.admin, harvestRoutes.create, { body: { ...YEARLING_SHOT, count: 2 } });
     await launchScreen(users.member, "ReportHarvest");
     await pressControl("Jährling", "radio");
+    expect(screen.getByRole("img", { name: "Abschussampel: gelb" })).toBeVisible();
     failReads();
     await pressControl("Meldung senden");
+    expect(screen.getByText(/^Gemeldet/)).toBeVisible();
+
     await terminateApp();
     await launchApp({ url: `${SERVER_URL}/more/harvest/free` });
     expect(screen.getByRole("img", { name: "Abschussampel: rot" })).toBeVisible();
@@ -84,6 +90,8 @@ test("two topic switches that are flipped before the first response are both sto
   await pressControl(/^Neue Beiträge/, "switch");
   await pressControl(/^Wildbret/, "switch");
   await advanceTime(4 * LATENCY_MS);
+  expect(screen.getByRole("switch", { name: /^Neue Beiträge/ })).not.toBeChecked();
+  expect(screen.getByRole("switch", { name: /^Wildbret/ })).toBeChecked();
   expect(api.database.users.get(users.member.id).pushOptIns).toEqual(["documents", "venison"]);
 });
 
