@@ -3,15 +3,10 @@ import { DAY_MS } from "@waidkreis/contracts/rules/time";
 import { launchCameraAsync } from "expo-image-picker";
 import { api, ids, launchApp, launchScreen, terminateApp, users } from "./support/app-harness";
 import { device } from "./support/device";
-import { writeMediaFile } from "./support/media-files";
+import { createPhotoAsset } from "./support/media-files";
 import { enterText, pressAndroidBack, pressControl, setOnline } from "./support/user-actions";
 
 const LABEL = "Was ist nicht in Ordnung?";
-
-function createPhotoAsset(fileName) {
-  const uri = writeMediaFile(fileName, { width: 1600, height: 1200 });
-  return { uri, type: "image", fileName, mimeType: "image/jpeg" };
-}
 
 async function fillDefectForm() {
   await launchScreen(users.member, "ReportDefect", { id: ids.stand });

@@ -2,7 +2,7 @@ import { screen } from "@testing-library/react-native";
 import { harvestRoutes } from "@waidkreis/contracts/routes/harvest";
 import { api, ids, launchApp, launchScreen, SERVER_URL, terminateApp, users } from "../support/app-harness";
 import { device } from "../support/device";
-import { writeMediaFile } from "../support/media-files";
+import { createPhotoAsset } from "../support/media-files";
 import { YEARLING_SHOT } from "../support/sample-group";
 import { enterText, pressControl, setOnline } from "../support/user-actions";
 
@@ -55,8 +55,7 @@ test("the second of two changes to a contact does not undo the first", async () 
 });
 
 test("the second of two changes to a post keeps the first one's text and photo", async () => {
-  const uri = writeMediaFile("wiese.jpg", { width: 1600, height: 1000 });
-  device.pickerAssets = [{ uri, type: "image", fileName: "wiese.jpg", mimeType: "image/jpeg" }];
+  device.pickerAssets = [createPhotoAsset("wiese.jpg")];
   await launchScreen(users.admin, "NewsPost", { id: ids.news });
   await setOnline(false);
   await pressControl("Bearbeiten");

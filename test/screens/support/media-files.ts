@@ -10,6 +10,12 @@ export function writeMediaFile(fileName, metadata) {
   return file.uri;
 }
 
+/** Writes a JPEG file and returns it as an image picker asset. */
+export function createPhotoAsset(fileName) {
+  const uri = writeMediaFile(fileName, { width: 1600, height: 1200 });
+  return { uri, type: "image", fileName, mimeType: "image/jpeg" };
+}
+
 /** Throws if no file exists at `uri`. */
 export function readMediaFile(uri) {
   return JSON.parse(new File(uri).textSync());
